@@ -1,3 +1,25 @@
+const ESM_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@fortawesome/react-native-fontawesome',
+  'react-error-boundary',
+];
+
 module.exports = {
-  preset: '@react-native/jest-preset',
+  testTimeout: 60000,
+  projects: [
+    {
+      displayName: 'unit',
+      roots: ['<rootDir>/test/unit'],
+      testEnvironment: 'node',
+    },
+    {
+      displayName: 'native',
+      roots: ['<rootDir>/test/native'],
+      preset: '@react-native/jest-preset',
+      setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+      transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+    },
+  ],
 };
