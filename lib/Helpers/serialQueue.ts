@@ -1,0 +1,13 @@
+import {ignoreError} from './appError';
+
+export type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Runs tasks one at a time, in call order. A rejected task does not affect later ones. */
+export function createSerialQueue(): EnqueueTask {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return task => {
+    const result = lastTask.then(task);
+    lastTask = result.catch(ignoreError);
+    return result;
+  };
+}

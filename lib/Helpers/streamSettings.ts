@@ -1,0 +1,67 @@
+import {Buffer} from 'buffer';
+import {URL} from 'whatwg-url-minimum';
+import type {StreamSettings} from '../../types/switcher';
+import {AppError} from './appError';
+import {hasUnprintableCharacter, trimInput} from './textInput';
+
+/** Size of the ATEM's URL field and of its key field. */
+export const MAX_FIELD_BYTES = 512;
+
+const VISIBLE_KEY_LENGTH = 4;
+const RTMP_SCHEME = /^rtmps?:\/\//i;
+
+function checkFieldSize(fieldName: 'serverUrl' | 'streamKey', value: string): void {
+  const byteLength = Buffer.byteLength(value);
+  if (byteLength > MAX_FIELD_BYTES) {
+    throw new AppError(
+      `${fieldName}TooLong`,
+      `${fieldName} is ${byteLength} bytes; maximum is ${MAX_FIELD_BYTES}`,
+    );
+  }
+}
+
+/** Trims `text` and lowers its scheme. The rest stays as typed, since paths are case-sensitive. */
+export function parseServerUrl(text: string): string {
+  const serverUrl = trimInput(text).replace(RTMP_SCHEME, scheme => scheme.toLowerCase());
+  if (!RTMP_SCHEME.test(serverUrl)) {
+    throw new AppError('serverUrlScheme', 'serverUrl does not start with rtmp:// or rtmps://');
+  }
+  checkFieldSize('serverUrl', serverUrl);
+  if (hasUnprintableCharacter(serverUrl) || serverUrl.includes(' ')) {
+    throw new AppError('serverUrlCharacters', 'serverUrl has a space or unprintable character');
+  }
+  if (!URL.parse(serverUrl)?.hostname) {
+    throw new AppError('serverUrlHost', 'serverUrl has no valid host and port');
+  }
+  return serverUrl;
+}
+
+/** Trims `text`. A key is never decoded, re-encoded or truncated. */
+export function parseStreamKey(text: string): string {
+  const streamKey = trimInput(text);
+  if (streamKey === '') {
+    throw new AppError('streamKeyRequired', 'streamKey is empty');
+  }
+  checkFieldSize('streamKey', streamKey);
+  if (hasUnprintableCharacter(streamKey)) {
+    throw new AppError('streamKeyCharacters', 'streamKey has an unprintable character');
+  }
+  return streamKey;
+}
+
+/** Returns the normalized settings or throws the `AppError` of the first invalid field. */
+export function validateStreamSettings(settings: StreamSettings): StreamSettings {
+  return {
+    serviceName: settings.serviceName,
+    serverUrl: parseServerUrl(settings.serverUrl),
+    streamKey: parseStreamKey(settings.streamKey),
+  };
+}
+
+/** Shows the last 4 characters, and none of a key that has 4 or fewer. */
+export function maskStreamKey(streamKey: string): string {
+  const characters = Array.from(streamKey);
+  const suffix =
+    characters.length > VISIBLE_KEY_LENGTH ? characters.slice(-VISIBLE_KEY_LENGTH) : [];
+  return `••••${suffix.join('')}`;
+}
