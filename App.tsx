@@ -1,45 +1,41 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
+import {useEffect} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
+import {I18nextProvider} from 'react-i18next';
+import {StatusBar} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import PhaseRouter from './components/App/PhaseRouter';
+import {ServicesContext} from './components/App/servicesContext';
+import ThemeProvider from './components/App/ThemeProvider';
+import RenderErrorScreen from './components/Screens/RenderErrorScreen';
+import type {AppServices} from './lib/Services/createAppServices';
 
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
-import {
-  SafeAreaProvider,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
-
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
-
-  return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
-  );
+interface AppProps {
+  services: AppServices;
 }
 
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
+const App = ({services}: AppProps) => {
+  // The services outlive this component: Android unmounts it when the activity is destroyed.
+  useEffect(() => {
+    services.lifecycle.startApp();
+  }, [services]);
 
   return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
+    <ServicesContext value={services}>
+      <I18nextProvider i18n={services.localization}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <ThemeProvider>
+              <StatusBar barStyle="light-content" />
+              <ErrorBoundary FallbackComponent={RenderErrorScreen}>
+                <PhaseRouter />
+              </ErrorBoundary>
+            </ThemeProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </I18nextProvider>
+    </ServicesContext>
   );
-}
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
+};
 
 export default App;

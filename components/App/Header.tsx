@@ -1,0 +1,47 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SIZES, SPACING} from '../../styles/metrics';
+import {createThemedStyles} from '../../styles/theme';
+import AppText from '../Controls/AppText';
+
+interface HeaderProps {
+  title?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** Navy in both palettes, so the status bar's content is always light. */
+const Header = ({title, leading, trailing}: HeaderProps) => {
+  const styles = useStyles();
+  const {top, left, right} = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, {paddingTop: top, paddingLeft: left, paddingRight: right}]}>
+      <View style={styles.bar}>
+        {leading}
+        <AppText
+          role="heading"
+          variant="heading"
+          color="onHeader"
+          style={[styles.title, !leading && styles.titleAtEdge]}>
+          {title}
+        </AppText>
+        {trailing}
+      </View>
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  header: {backgroundColor: colors.header},
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: SIZES.touchTarget + SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+  },
+  title: {flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.xs},
+  titleAtEdge: {paddingLeft: SPACING.md},
+}));
+
+export default Header;

@@ -1,0 +1,3 @@
+const IncomingCallBanner = () => null;
+
+export default IncomingCallBanner;

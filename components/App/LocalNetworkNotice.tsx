@@ -1,0 +1,3 @@
+const LocalNetworkNotice = () => null;
+
+export default LocalNetworkNotice;

@@ -1,0 +1,3 @@
+const StreamWarningBanner = () => null;
+
+export default StreamWarningBanner;

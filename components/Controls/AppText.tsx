@@ -1,0 +1,31 @@
+import {StyleSheet, Text, type TextProps} from 'react-native';
+import type {ColorName} from '../../styles/colors';
+import {useColors} from '../../styles/theme';
+import {TYPOGRAPHY, type TextVariant} from '../../styles/typography';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+/** Limits the system's text scale for sizes that are already large, or that sit in a fixed bar. */
+const MAX_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  title: 1.4,
+  tab: 1.2,
+};
+
+const AppText = ({variant = 'body', color = 'text', style, ...props}: AppTextProps) => {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant] ?? 2}
+      {...props}
+      style={[styles[variant], {color: colors[color]}, style]}
+    />
+  );
+};
+
+const styles = StyleSheet.create(TYPOGRAPHY);
+
+export default AppText;

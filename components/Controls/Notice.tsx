@@ -1,0 +1,93 @@
+import {faCircleCheck} from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import {faCircleExclamation} from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
+import {faCircleInfo} from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import {StyleSheet, View} from 'react-native';
+import {RADIUS, SPACING} from '../../styles/metrics';
+import {useColors} from '../../styles/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Spinner from './Spinner';
+import {TONE_COLORS} from './tones';
+import Touchable from './Touchable';
+import {useAnnouncement} from './useAnnouncement';
+
+const ICONS = {
+  info: faCircleInfo,
+  success: faCircleCheck,
+  warning: faTriangleExclamation,
+  error: faCircleExclamation,
+};
+
+export interface NoticeAction {
+  label: string;
+  onPress(): void;
+}
+
+interface NoticeProps {
+  tone: keyof typeof ICONS;
+  title?: string;
+  message?: string;
+  actions?: NoticeAction[];
+  /** Shows a spinner in place of the icon. */
+  isBusy?: boolean;
+}
+
+const Notice = ({tone, title, message, actions = [], isBusy}: NoticeProps) => {
+  const colors = useColors();
+  const {content, surface} = TONE_COLORS[tone];
+  useAnnouncement([title, message].filter(Boolean).join('. '));
+  return (
+    <View
+      role={tone === 'warning' || tone === 'error' ? 'alert' : 'status'}
+      style={[styles.notice, {backgroundColor: colors[surface]}]}>
+      <View style={styles.summary}>
+        {isBusy ? (
+          <Spinner color={content} />
+        ) : (
+          <Icon icon={ICONS[tone]} color={content} size={20} />
+        )}
+        <View style={styles.texts}>
+          {title ? (
+            <AppText variant="label" color={content}>
+              {title}
+            </AppText>
+          ) : null}
+          {message ? <AppText variant="caption">{message}</AppText> : null}
+        </View>
+      </View>
+      {actions.length > 0 && (
+        <View style={styles.actions}>
+          {actions.map(({label, onPress}) => (
+            <Touchable
+              key={label}
+              style={[styles.action, {borderColor: colors[content]}]}
+              onPress={() => onPress()}>
+              <AppText variant="label" color={content}>
+                {label}
+              </AppText>
+            </Touchable>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: {gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.panel},
+  summary: {flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md},
+  texts: {flex: 1},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  action: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+  },
+});
+
+export default Notice;

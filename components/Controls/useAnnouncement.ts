@@ -1,0 +1,13 @@
+import {NavigationContext} from '@react-navigation/native';
+import {useContext, useEffect} from 'react';
+import {AccessibilityInfo} from 'react-native';
+
+/** Has the screen reader speak `message` when it appears or changes on the visible screen. */
+export function useAnnouncement(message?: string | null): void {
+  const navigation = useContext(NavigationContext);
+  useEffect(() => {
+    if (message && (navigation?.isFocused() ?? true)) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message, navigation]);
+}

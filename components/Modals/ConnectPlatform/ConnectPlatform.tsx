@@ -1,0 +1,3 @@
+const ConnectPlatform = () => null;
+
+export default ConnectPlatform;

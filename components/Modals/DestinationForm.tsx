@@ -1,0 +1,3 @@
+const DestinationForm = () => null;
+
+export default DestinationForm;

@@ -1,0 +1,3 @@
+const DeviceForm = () => null;
+
+export default DeviceForm;

@@ -1,0 +1,3 @@
+const LightForm = () => null;
+
+export default LightForm;

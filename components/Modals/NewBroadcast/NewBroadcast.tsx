@@ -1,0 +1,3 @@
+const NewBroadcast = () => null;
+
+export default NewBroadcast;

@@ -1,0 +1,3 @@
+const PhoneNameForm = () => null;
+
+export default PhoneNameForm;

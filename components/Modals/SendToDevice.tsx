@@ -1,0 +1,3 @@
+const SendToDevice = () => null;
+
+export default SendToDevice;

@@ -1,0 +1,3 @@
+const TemplateForm = () => null;
+
+export default TemplateForm;

@@ -1,0 +1,3 @@
+const BroadcastReadyScreen = () => null;
+
+export default BroadcastReadyScreen;

@@ -1,0 +1,3 @@
+const ChooseBroadcastScreen = () => null;
+
+export default ChooseBroadcastScreen;

@@ -1,0 +1,3 @@
+const DestinationsScreen = () => null;
+
+export default DestinationsScreen;

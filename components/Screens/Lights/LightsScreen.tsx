@@ -1,0 +1,3 @@
+const LightsScreen = () => null;
+
+export default LightsScreen;

@@ -1,0 +1,3 @@
+const AccountsSection = () => null;
+
+export default AccountsSection;

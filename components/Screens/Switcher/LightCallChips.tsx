@@ -1,0 +1,3 @@
+const LightCallChips = () => null;
+
+export default LightCallChips;

@@ -1,0 +1,3 @@
+const SwitcherScreen = () => null;
+
+export default SwitcherScreen;

@@ -1,0 +1,3 @@
+const TallyOptionsScreen = () => null;
+
+export default TallyOptionsScreen;

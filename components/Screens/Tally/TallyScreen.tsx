@@ -1,0 +1,3 @@
+const TallyScreen = () => null;
+
+export default TallyScreen;

@@ -1,0 +1,16 @@
+export const SPACING = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 40};
+
+export const RADIUS = {control: 6, panel: 8, round: 999};
+
+export const SIZES = {
+  touchTarget: 48,
+  tabBar: 56,
+  /** Go Live, Cut and Auto. */
+  primaryTarget: 80,
+  maxContentWidth: 640,
+  maxDialogWidth: 420,
+  /** From this width a screen may use two columns. */
+  wideLayout: 720,
+};
+
+export const OPACITY = {pressed: 0.6, disabled: 0.45};
