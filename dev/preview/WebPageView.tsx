@@ -1,0 +1,3 @@
+const WebPageView = () => null;
+
+export default WebPageView;

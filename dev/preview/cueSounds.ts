@@ -1,0 +1,3 @@
+import type {PhoneStore} from '../phone/phoneState';
+
+export function playCueSounds(_store: PhoneStore): void {}

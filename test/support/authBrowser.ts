@@ -1,0 +1,3 @@
+export function createAuthBrowser(_httpClient) {
+  return {authorizeClient: () => Promise.reject(new Error('no platform is simulated'))};
+}
