@@ -1,0 +1,3 @@
+const FullScreenTallyScreen = () => null;
+
+export default FullScreenTallyScreen;
