@@ -17,6 +17,7 @@ export function createDeviceServices(_adapters: Adapters, _core: CoreServices): 
     switcher: null,
     connection: null,
     snapshot: EMPTY_SNAPSHOT,
+    knownInputs: [],
   }));
   return {activeSwitcher: store, activeEncoder: store};
 }
