@@ -3,7 +3,10 @@ const ESM_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@fortawesome/react-native-fontawesome',
+  '@notifee',
+  '@sayem314',
   'react-error-boundary',
+  'uuid',
 ];
 
 module.exports = {

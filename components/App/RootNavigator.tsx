@@ -24,12 +24,15 @@ import DevicesScreen from '../Screens/Devices/DevicesScreen';
 import LightsScreen from '../Screens/Lights/LightsScreen';
 import AttributionsScreen from '../Screens/Settings/AttributionsScreen';
 import PrivacyScreen from '../Screens/Settings/PrivacyScreen';
+import FullScreenTallyScreen from '../Screens/Tally/FullScreenTallyScreen';
 import TallyOptionsScreen from '../Screens/Tally/TallyOptionsScreen';
 import Header from './Header';
 import type {StackParams} from './routes';
 import {renderWithBanners, renderWithoutBanners} from './screenLayout';
 import TabNavigator from './TabNavigator';
 import {useNavigationTheme} from './useNavigationTheme';
+
+type TitledRoute = Exclude<keyof StackParams, 'Tabs' | 'FullScreenTally'>;
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -41,7 +44,7 @@ const StackHeader = ({navigation, options, route}: NativeStackHeaderProps) => {
   const isForm = options.animation === FORM_OPTIONS.animation;
   return (
     <Header
-      title={options.title ?? t(`screens.${route.name as Exclude<keyof StackParams, 'Tabs'>}`)}
+      title={options.title ?? t(`screens.${route.name as TitledRoute}`)}
       leading={
         <IconButton
           icon={isForm ? faXmark : faChevronLeft}
@@ -65,6 +68,17 @@ const RootNavigator = () => (
           component={TabNavigator}
           options={{headerShown: false}}
           layout={renderWithoutBanners}
+        />
+        <Stack.Screen
+          name="FullScreenTally"
+          component={FullScreenTallyScreen}
+          layout={renderWithoutBanners}
+          options={{
+            headerShown: false,
+            gestureEnabled: false,
+            animation: 'none',
+            autoHideHomeIndicator: true,
+          }}
         />
         <Stack.Screen name="Destinations" component={DestinationsScreen} />
         <Stack.Screen name="Devices" component={DevicesScreen} />

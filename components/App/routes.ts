@@ -22,6 +22,7 @@ export type StackParams = {
   BroadcastReady: {broadcastId: string};
   Templates: undefined;
   TemplateForm: {templateId?: string};
+  FullScreenTally: undefined;
   TallyOptions: undefined;
   PhoneNameForm: undefined;
   Lights: {inputId?: number};

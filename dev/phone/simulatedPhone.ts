@@ -85,7 +85,21 @@ export function createSimulatedPhone(options: SimulatedPhoneOptions): SimulatedP
       feedback: createSimulatedFeedback(store, options.system, actionListeners),
       system: {
         appState: {
-          subscribeToAppState: listener => observeState(state => !state.isLocked, listener),
+          subscribeToAppState(listener) {
+            listener(!store.getState().isLocked);
+            return store.subscribe((state, previous) => {
+              // A permission is changed in the system settings, with the app in the background.
+              const hasChangedPermission =
+                state.allowsLocalNetwork !== previous.allowsLocalNetwork ||
+                state.allowsNotifications !== previous.allowsNotifications;
+              if (hasChangedPermission) {
+                listener(false);
+              }
+              if (hasChangedPermission || state.isLocked !== previous.isLocked) {
+                listener(!state.isLocked);
+              }
+            });
+          },
         },
         backgroundTask: {
           async startTask() {

@@ -89,3 +89,10 @@ export function runWithTimeout<Result>(
     };
   }, parentSignal);
 }
+
+/** React Native's `AbortSignal` has no such method. */
+export function throwIfAborted(signal: AbortSignal): void {
+  if (signal.aborted) {
+    throw new AppError('cancelled', 'signal was aborted');
+  }
+}

@@ -62,6 +62,7 @@ export const ROW_SCHEMAS: {[Name in TableName]: z.ZodType<StoredRecords[Name][nu
       protocol: z.literal('http'),
       callPath: text,
       endPath: optionalText,
+      username: optionalText,
       passwordRef: optionalText,
     }),
     light.extend({
@@ -75,6 +76,10 @@ export const ROW_SCHEMAS: {[Name in TableName]: z.ZodType<StoredRecords[Name][nu
       version: z.enum(['3.1', '5.0']),
       socketType,
       displayAddress: z.number(),
+      programTally: z
+        .literal([1, 2])
+        .nullable()
+        .transform(value => value ?? undefined),
     }),
   ]),
 };

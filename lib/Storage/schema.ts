@@ -64,6 +64,7 @@ export const SCHEMA_VERSION_1 = [
     username TEXT,
     passwordRef TEXT,
     version TEXT,
-    displayAddress INTEGER
+    displayAddress INTEGER,
+    programTally INTEGER
   )`,
 ];
