@@ -10,9 +10,9 @@ import {
   type CallMessage,
 } from '../../Apis/lights/callMessages';
 import {ignoreError} from '../../Helpers/appError';
-import {truncateUtf8} from '../../Helpers/streamSettings';
 import {combineUnsubscribes, observeValue} from '../../Helpers/subscriptions';
 import {waitForDelay} from '../../Helpers/timing';
+import {truncateUtf8} from '../../Helpers/utf8';
 import type {CoreServices} from '../coreServices';
 import {startCallListener, type CallListener} from './callListener';
 
