@@ -11,7 +11,9 @@ export interface PlatformAccount {
   createdAt: string;
 }
 
-export type Visibility = 'public' | 'unlisted' | 'private';
+export const VISIBILITIES = ['public', 'unlisted', 'private'] as const;
+
+export type Visibility = (typeof VISIBILITIES)[number];
 export type BroadcastState = 'created' | 'ready' | 'live' | 'complete' | 'failed';
 
 export interface Broadcast {
@@ -26,7 +28,7 @@ export interface Broadcast {
   state: BroadcastState;
   /** ISO 8601. */
   scheduledAt: string | null;
-  /** True from Stop until YouTube reports the broadcast as complete. */
+  /** True from Stop until YouTube reports that the broadcast is not live. */
   isEndPending: boolean;
   /** ISO 8601. */
   createdAt: string;
@@ -35,4 +37,40 @@ export interface Broadcast {
 export interface TitleTemplate {
   id: string;
   text: string;
+}
+
+export interface TokenSet {
+  accessToken: string;
+  refreshToken: string;
+  /** Expiry of `accessToken` in epoch milliseconds. */
+  expiresAt: number;
+}
+
+export type Channel = Pick<PlatformAccount, 'channelId' | 'channelName'>;
+
+export interface Ingest {
+  serverUrl: string;
+  streamKey: string;
+}
+
+export interface RequestContext {
+  accessToken: string;
+  signal?: AbortSignal;
+}
+
+/**
+ * Each call makes one attempt. It rejects with `platformUnavailable` for a failure that a retry can
+ * fix, and with `accessTokenRejected` when the access token needs a refresh.
+ */
+export interface PlatformApi {
+  /** Rejects with `needsReauth` only when the platform explicitly rejects `refreshToken`. */
+  refreshTokens(refreshToken: string): Promise<TokenSet>;
+  getChannel(context: RequestContext): Promise<Channel>;
+  getChannelIngest(context: RequestContext, channelId: string): Promise<Ingest>;
+}
+
+/** What the user confirms on the platform's page in the device code flow. */
+export interface UserCodePrompt {
+  userCode: string;
+  verificationUrl: string;
 }

@@ -1,0 +1,35 @@
+import type {Broadcast} from '../../types/platforms';
+
+/** Keeps a broadcast that was created just before midnight from counting as another day's. */
+const SAME_DAY_TOLERANCE_MS = 60 * 60000;
+
+export function isBroadcastOpen({state}: Pick<Broadcast, 'state'>): boolean {
+  return state !== 'complete' && state !== 'failed';
+}
+
+/**
+ * The broadcast that the account created, chose or found last. While it is bound and open, the
+ * account's destination holds its key. Earlier rows exist only while their end is pending.
+ */
+export function findCurrentBroadcast(
+  broadcasts: Broadcast[],
+  accountId?: string | null,
+): Broadcast | null {
+  return broadcasts.filter(broadcast => broadcast.accountId === accountId).pop() ?? null;
+}
+
+export function findOpenBroadcast(
+  broadcasts: Broadcast[],
+  accountId?: string | null,
+): Broadcast | null {
+  const broadcast = findCurrentBroadcast(broadcasts, accountId);
+  return broadcast && isBroadcastOpen(broadcast) ? broadcast : null;
+}
+
+export function isPlannedForAnotherDay({scheduledAt, createdAt}: Broadcast, now: Date): boolean {
+  const plannedDate = new Date(scheduledAt ?? createdAt);
+  return (
+    plannedDate.toDateString() !== now.toDateString() &&
+    Math.abs(plannedDate.getTime() - now.getTime()) > SAME_DAY_TOLERANCE_MS
+  );
+}

@@ -1,0 +1,131 @@
+import type {Broadcast} from '../../../types/platforms';
+import type {TransitionTarget, YouTubeApi} from '../../Apis/youtube/youtubeApi';
+import type {RemoteBroadcast} from '../../Apis/youtube/youtubeResources';
+import {AppError, ignoreError} from '../../Helpers/appError';
+import {getBackoffDelayMs, waitForDelay} from '../../Helpers/timing';
+import type {BroadcastRows} from './broadcastRows';
+import {recoverFrom} from './retries';
+import type {TokenService} from './tokens';
+
+/** With the backoff schedule, about 60 s for video to arrive and 150 s for the transitions. */
+const MAX_STREAM_POLL_COUNT = 17;
+const MAX_TRANSITION_POLL_COUNT = 40;
+/** Writes cost the most quota. After this many refusals, the status is only polled. */
+const MAX_REFUSAL_COUNT = 3;
+
+type NextStep = TransitionTarget | 'wait' | 'done';
+
+export interface BroadcastTransitions {
+  /** Resolves when YouTube receives video on the broadcast's stream. */
+  waitForActiveStream(broadcast: Broadcast, signal?: AbortSignal): Promise<void>;
+  /** Resolves when YouTube reports the broadcast as live. */
+  startBroadcast(broadcast: Broadcast, signal?: AbortSignal): Promise<void>;
+  /**
+   * Completes a live broadcast; one that never went live stays open for later. After a rejection
+   * the row has `isEndPending`.
+   */
+  endBroadcast(broadcast: Broadcast, signal?: AbortSignal): Promise<void>;
+}
+
+function getStepToLive({status, needsTesting}: RemoteBroadcast): NextStep {
+  switch (status) {
+    case 'created':
+    case 'ready':
+      return needsTesting ? 'testing' : 'live';
+    case 'testing':
+      return 'live';
+    case 'testStarting':
+    case 'liveStarting':
+      return 'wait';
+    default:
+      return 'done';
+  }
+}
+
+function getStepToComplete({status}: RemoteBroadcast): NextStep {
+  if (status === 'liveStarting') {
+    return 'wait';
+  }
+  return status === 'live' ? 'complete' : 'done';
+}
+
+export function createBroadcastTransitions({
+  youtube,
+  tokens,
+  rows,
+}: {
+  youtube: YouTubeApi;
+  tokens: TokenService;
+  rows: BroadcastRows;
+}): BroadcastTransitions {
+  /** Reads the status before each request, so that a retry or a second phone repeats nothing. */
+  async function runTransitions(
+    {id, accountId, remoteBroadcastId}: Broadcast,
+    getNextStep: (remote: RemoteBroadcast) => NextStep,
+    signal?: AbortSignal,
+  ): Promise<RemoteBroadcast | null> {
+    let refusalCount = 0;
+    const advanceBroadcast = (): Promise<RemoteBroadcast | null> =>
+      tokens.runAuthorized(
+        accountId,
+        async context => {
+          const remote = await youtube.getBroadcast(context, remoteBroadcastId);
+          const step = remote ? getNextStep(remote) : 'done';
+          if (step === 'done' || step === 'wait' || refusalCount === MAX_REFUSAL_COUNT) {
+            return remote;
+          }
+          return youtube.transitionBroadcast(context, remoteBroadcastId, step).catch(
+            recoverFrom('transitionRefused', () => {
+              refusalCount++;
+              return remote;
+            }),
+          );
+        },
+        signal,
+      );
+
+    for (let pollIndex = 0; pollIndex < MAX_TRANSITION_POLL_COUNT; pollIndex++) {
+      const remote = await advanceBroadcast();
+      await rows.updateBroadcast(id, remote);
+      if (!remote || getNextStep(remote) === 'done') {
+        return remote;
+      }
+      await waitForDelay(getBackoffDelayMs(pollIndex), signal);
+    }
+    throw new AppError(
+      'transitionRefused',
+      `broadcast ${remoteBroadcastId} did not transition in ${MAX_TRANSITION_POLL_COUNT} polls`,
+    );
+  }
+
+  return {
+    async waitForActiveStream({accountId, remoteStreamId}, signal) {
+      for (let pollIndex = 0; remoteStreamId && pollIndex < MAX_STREAM_POLL_COUNT; pollIndex++) {
+        const stream = await tokens.runAuthorized(
+          accountId,
+          context => youtube.getStream(context, remoteStreamId),
+          signal,
+        );
+        if (stream?.isActive) {
+          return;
+        }
+        await waitForDelay(getBackoffDelayMs(pollIndex), signal);
+      }
+      throw new AppError('streamInactive', `stream ${remoteStreamId} did not become active`);
+    },
+
+    async startBroadcast(broadcast, signal) {
+      const remote = await runTransitions(broadcast, getStepToLive, signal);
+      if (remote?.status !== 'live') {
+        throw new AppError('broadcastClosed', `broadcast has status ${remote?.status}`);
+      }
+    },
+
+    async endBroadcast(broadcast, signal) {
+      // A full disk must not keep the broadcast live.
+      await rows.setEndPending(broadcast.id, true).catch(ignoreError);
+      await runTransitions(broadcast, getStepToComplete, signal);
+      await rows.setEndPending(broadcast.id, false);
+    },
+  };
+}
