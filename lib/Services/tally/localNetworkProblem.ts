@@ -1,6 +1,5 @@
-import {createStore} from 'zustand/vanilla';
 import type {ReadonlyStore} from '../../../types/store';
-import {observeValue} from '../../Helpers/subscriptions';
+import {createDerivedStore} from '../../Helpers/derivedStore';
 import type {DeviceServices} from '../devices/deviceServices';
 import type {PhoneStatusService} from '../phoneStatus';
 import type {PermissionService} from './permissions';
@@ -29,7 +28,5 @@ export function createLocalNetworkProblemStore({
     return phoneStatus.store.getState().hasLocalNetwork ? null : 'noLocalNetwork';
   }
 
-  const store = createStore(getProblem);
-  observeValue([permissions.store, phoneStatus.store, ...devices], getProblem, store.setState);
-  return store;
+  return createDerivedStore([permissions.store, phoneStatus.store, ...devices], getProblem);
 }

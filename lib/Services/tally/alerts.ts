@@ -1,0 +1,122 @@
+import type {CueName, FeedbackAdapters, HapticName} from '../../../types/adapters/feedback';
+import type {CallResult} from '../../../types/lights';
+import type {ReadonlyStore, Unsubscribe} from '../../../types/store';
+import {combineUnsubscribes} from '../../Helpers/subscriptions';
+import {waitForDelay} from '../../Helpers/timing';
+import type {CoreServices} from '../coreServices';
+import type {LightServices} from '../lights/lightServices';
+import type {TallyStatus} from './tallyStatus';
+import {PULSES_BY_CUE} from './vibrationPatterns';
+
+const MIN_CALL_CUE_INTERVAL_MS = 2000;
+/** Length of the program cue on iOS. A call cue that started earlier would cut it off. */
+const TALLY_CUE_DURATION_MS = 1000;
+/** A light can answer within milliseconds, and haptics that close together are felt as one. */
+const MIN_HAPTIC_INTERVAL_MS = 200;
+
+const HAPTIC_BY_CALL_STATUS: Record<CallResult['status'], HapticName> = {
+  confirmed: 'success',
+  unconfirmed: 'warning',
+  unreachable: 'error',
+};
+
+/** The only source of sound and vibration, with the screen on or locked. */
+export interface AlertService {
+  /** Respects the sound and vibration preferences. */
+  playCue(cueName: CueName): void;
+  /** Plays a tick now, and the haptic of the result when `pendingResult` resolves. */
+  playCallHaptics(pendingResult: Promise<CallResult>): Promise<void>;
+}
+
+/** An adapter's exception must reach neither the other adapter nor the socket's receive handler. */
+function runIsolated(playFeedback: () => void): void {
+  try {
+    playFeedback();
+  } catch {}
+}
+
+function hasSameSource(status: TallyStatus, previous: TallyStatus): boolean {
+  return (['switcherId', 'inputId', 'isPaused'] as const).every(
+    name => status[name] === previous[name],
+  );
+}
+
+export function createAlertService({
+  sound,
+  vibration,
+  callReceiver,
+  lifecycle,
+  phoneStatus,
+  preferences,
+  tallyStatus,
+}: Pick<FeedbackAdapters, 'sound' | 'vibration'> &
+  Pick<
+    CoreServices & LightServices,
+    'callReceiver' | 'lifecycle' | 'phoneStatus' | 'preferences'
+  > & {
+    tallyStatus: ReadonlyStore<TallyStatus>;
+  }): AlertService {
+  let tallyCueTimeMs = -Infinity;
+
+  function playCue(cueName: CueName): void {
+    const {isSoundEnabled, isVibrationEnabled} = preferences.store.getState();
+    if (isVibrationEnabled) {
+      runIsolated(() => vibration.playVibration(PULSES_BY_CUE[cueName]));
+    }
+    if (isSoundEnabled) {
+      runIsolated(() => sound.playSound(cueName));
+    }
+  }
+
+  /** The first report of a source is no transition. It alerts only when the screen is not shown. */
+  function startTallyAlerts(): Unsubscribe {
+    let hasReport = false;
+    return tallyStatus.subscribe((status, previous) => {
+      const {tallyState} = status;
+      if (!hasSameSource(status, previous)) {
+        hasReport = tallyState !== 'unknown';
+      } else if (tallyState !== previous.tallyState) {
+        if (hasReport || !phoneStatus.store.getState().isForeground) {
+          tallyCueTimeMs = Date.now();
+          playCue(tallyState === 'unknown' ? 'lost' : tallyState);
+        }
+        hasReport = true;
+      }
+    });
+  }
+
+  function startCallAlerts(): Unsubscribe {
+    // Set while a cue is deferred, and during the minimum interval after it.
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    function playCallCue(): void {
+      const elapsedMs = Date.now() - tallyCueTimeMs;
+      if (elapsedMs >= 0 && elapsedMs < TALLY_CUE_DURATION_MS) {
+        timer = setTimeout(playCallCue, TALLY_CUE_DURATION_MS - elapsedMs);
+      } else if (callReceiver.store.getState().incomingCall) {
+        timer = setTimeout(() => (timer = undefined), MIN_CALL_CUE_INTERVAL_MS);
+        playCue('call');
+      } else {
+        timer = undefined;
+      }
+    }
+
+    const unsubscribe = callReceiver.store.subscribe(({incomingCall}, previous) => {
+      if (!timer && incomingCall && incomingCall.callId !== previous.incomingCall?.callId) {
+        playCallCue();
+      }
+    });
+    return combineUnsubscribes([unsubscribe, () => clearTimeout(timer)]);
+  }
+
+  lifecycle.registerTask(() => combineUnsubscribes([startTallyAlerts(), startCallAlerts()]));
+
+  return {
+    playCue,
+    async playCallHaptics(pendingResult) {
+      runIsolated(() => vibration.playHaptic('tick'));
+      const [{status}] = await Promise.all([pendingResult, waitForDelay(MIN_HAPTIC_INTERVAL_MS)]);
+      runIsolated(() => vibration.playHaptic(HAPTIC_BY_CALL_STATUS[status]));
+    },
+  };
+}
