@@ -1,3 +1,63 @@
-const IncomingCallBanner = () => null;
+import {faBell} from '@fortawesome/free-solid-svg-icons/faBell';
+import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
+import {useIsFocused} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
+import {getCallTitle} from '../../lib/Services/tally/tallyTexts';
+import {SPACING} from '../../styles/metrics';
+import {createThemedStyles} from '../../styles/theme';
+import AppText from '../Controls/AppText';
+import FlashOverlay from '../Controls/FlashOverlay';
+import Icon from '../Controls/Icon';
+import Touchable from '../Controls/Touchable';
+import {useAnnouncement} from '../Controls/useAnnouncement';
+import {useServices} from './servicesContext';
+
+const IncomingCallBanner = () => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {left, right} = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const {callReceiver} = useServices();
+  const title = useStore(
+    callReceiver.store,
+    ({incomingCall}) => incomingCall && getCallTitle(incomingCall, t),
+  );
+  useAnnouncement(title);
+  if (!title || !isFocused) {
+    return null;
+  }
+  return (
+    <Touchable
+      style={[styles.banner, {paddingLeft: left + SPACING.lg, paddingRight: right + SPACING.lg}]}
+      onPress={callReceiver.dismissCall}>
+      <FlashOverlay style={styles.flash} />
+      <Icon icon={faBell} color="onCall" size={26} />
+      <View style={styles.texts}>
+        <AppText variant="heading" color="onCall" maxFontSizeMultiplier={1.4} numberOfLines={2}>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="onCall" maxFontSizeMultiplier={1.4}>
+          {t('incomingCall.dismissHint')}
+        </AppText>
+      </View>
+      <Icon icon={faCheck} color="onCall" size={22} />
+    </Touchable>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+    backgroundColor: colors.call,
+  },
+  flash: {backgroundColor: colors.callFlash},
+  texts: {flex: 1},
+}));
 
 export default IncomingCallBanner;

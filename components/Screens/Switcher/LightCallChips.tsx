@@ -1,3 +1,34 @@
-const LightCallChips = () => null;
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {SPACING} from '../../../styles/metrics';
+import {useRecords} from '../../App/servicesContext';
+import Section from '../../Controls/Section';
+import CallDetailNotice from '../Tally/CallDetailNotice';
+import LightCallChip from '../Tally/LightCallChip';
 
-export default LightCallChips;
+const LightCallChips = () => {
+  const {t} = useTranslation();
+  const lights = useRecords(records => records.lights);
+  if (lights.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('call.chipsTitle')} layout="plain">
+      <View style={styles.chips}>
+        {lights.map(light => (
+          <LightCallChip key={light.id} light={light} />
+        ))}
+      </View>
+      {lights.map(light => (
+        <CallDetailNotice key={light.id} light={light} />
+      ))}
+    </Section>
+  );
+};
+
+const styles = StyleSheet.create({
+  chips: {zIndex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+});
+
+export default memo(LightCallChips);

@@ -1,3 +1,21 @@
-const FullScreenTallyScreen = () => null;
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createThemedStyles} from '../../../styles/theme';
+import IncomingCallBanner from '../../App/IncomingCallBanner';
+import TallyArea from './TallyArea';
+
+const FullScreenTallyScreen = () => {
+  const styles = useStyles();
+  return (
+    <View style={[styles.screen, {paddingTop: useSafeAreaInsets().top}]}>
+      <IncomingCallBanner />
+      <TallyArea isFullScreen />
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(colors => ({
+  screen: {flex: 1, backgroundColor: colors.header},
+}));
 
 export default FullScreenTallyScreen;

@@ -1,0 +1,63 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {RADIUS, SIZES, SPACING} from '../../../styles/metrics';
+import {useColors} from '../../../styles/theme';
+import type {TallyLight} from '../../../types/lights';
+import AppText from '../../Controls/AppText';
+import Icon from '../../Controls/Icon';
+import LongPressArea from '../../Controls/LongPressArea';
+import {useCallLight, useCallProgress} from './useLightCall';
+
+const RING_SIZE = 104;
+const IDLE_PALETTE = {surface: 'surface', content: 'text'} as const;
+
+interface LightCallChipProps {
+  light: TallyLight;
+}
+
+/** Rounded, so that it is not mistaken for a program or preview key. Its width ignores its text. */
+const LightCallChip = ({light}: LightCallChipProps) => {
+  const {t} = useTranslation();
+  const colors = useColors();
+  const callLight = useCallLight();
+  const {title, icon, palette} = useCallProgress(light);
+  const {surface, content} = palette ?? IDLE_PALETTE;
+  return (
+    <LongPressArea
+      isInScrollView
+      label={t('call.action', {name: light.name})}
+      hint={title}
+      ringSize={RING_SIZE}
+      style={[styles.chip, {backgroundColor: colors[surface], borderColor: colors.outline}]}
+      onLongPress={() => callLight(light.id)}>
+      <View aria-hidden style={styles.content}>
+        <Icon icon={icon} color={content} size={16} />
+        <View style={styles.texts}>
+          <AppText variant="label" color={content} numberOfLines={1}>
+            {light.name}
+          </AppText>
+          {title ? (
+            <AppText variant="tab" color={content} numberOfLines={1}>
+              {title}
+            </AppText>
+          ) : null}
+        </View>
+      </View>
+    </LongPressArea>
+  );
+};
+
+const styles = StyleSheet.create({
+  chip: {flexGrow: 1, flexBasis: 136, maxWidth: 240, borderWidth: 1, borderRadius: RADIUS.round},
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: SPACING.md,
+    pointerEvents: 'none',
+  },
+  texts: {flex: 1},
+});
+
+export default LightCallChip;
