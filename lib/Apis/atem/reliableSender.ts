@@ -1,0 +1,123 @@
+import {AppError} from '../../Helpers/appError';
+import {COMMAND_TIMEOUT_MS} from '../switcherSession';
+import {getIdDistance, ID_MASK, PacketFlag} from './packet';
+import type {RetransmissionTimeout} from './retransmissionTimeout';
+
+interface PendingPacket {
+  packetId: number;
+  payload: Uint8Array;
+  firstSentAtMs: number;
+  isRetransmitted: boolean;
+  resolve(): void;
+  reject(error: AppError): void;
+}
+
+interface ReliableSenderOptions {
+  timeout: RetransmissionTimeout;
+  getTimeMs(): number;
+  transmitPacket(flags: number, packet: {packetId: number; payload: Uint8Array}): void;
+  /** A packet has been unacknowledged for `COMMAND_TIMEOUT_MS`. */
+  onExpiry(): void;
+}
+
+export interface ReliableSender {
+  /** Resolves when the switcher acknowledges the packet. */
+  sendPayload(payload: Uint8Array): Promise<void>;
+  handleAck(ackId: number): void;
+  handleRetransmitRequest(fromId: number): void;
+  rejectPendingPackets(): void;
+}
+
+export function createReliableSender(options: ReliableSenderOptions): ReliableSender {
+  const {timeout, getTimeMs, transmitPacket, onExpiry} = options;
+  const pendingPackets: PendingPacket[] = [];
+  let nextPacketId = 1;
+  let lastRequestedId: number | null = null;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function getRemainingMs(): number {
+    return pendingPackets[0].firstSentAtMs + COMMAND_TIMEOUT_MS - getTimeMs();
+  }
+
+  /** Returns -1 for a packet that is already acknowledged or was never sent. */
+  function findPendingIndex(packetId: number): number {
+    const index = getIdDistance(nextPacketId - pendingPackets.length, packetId);
+    return index < pendingPackets.length ? index : -1;
+  }
+
+  function restartTimer(): void {
+    clearTimeout(timer);
+    if (pendingPackets.length > 0) {
+      timer = setTimeout(handleTimeout, Math.min(timeout.getTimeoutMs(), getRemainingMs()));
+    }
+  }
+
+  function handleTimeout(): void {
+    timeout.doubleTimeout();
+    lastRequestedId = null;
+    retransmitPackets(0);
+  }
+
+  function retransmitPackets(startIndex: number): void {
+    // Reads the clock, because a suspension delays the timer and the switcher's requests alike.
+    if (getRemainingMs() <= 0) {
+      return onExpiry();
+    }
+    for (const packet of pendingPackets.slice(startIndex)) {
+      packet.isRetransmitted = true;
+      transmitPacket(PacketFlag.ackRequest | PacketFlag.retransmit, packet);
+    }
+    restartTimer();
+  }
+
+  return {
+    sendPayload: payload =>
+      new Promise((resolve, reject) => {
+        const packetId = nextPacketId;
+        const firstSentAtMs = getTimeMs();
+        nextPacketId = (packetId + 1) & ID_MASK;
+        pendingPackets.push({
+          packetId,
+          payload,
+          firstSentAtMs,
+          isRetransmitted: false,
+          resolve,
+          reject,
+        });
+        transmitPacket(PacketFlag.ackRequest, {packetId, payload});
+        if (pendingPackets.length === 1) {
+          restartTimer();
+        }
+      }),
+
+    handleAck(ackId) {
+      const packets = pendingPackets.splice(0, findPendingIndex(ackId) + 1);
+      if (packets.length === 0) {
+        return;
+      }
+      if (!packets.some(packet => packet.isRetransmitted)) {
+        timeout.addSample(getTimeMs() - packets[packets.length - 1].firstSentAtMs);
+      } else if (pendingPackets.length > 0) {
+        timeout.resetBackoff();
+      }
+      restartTimer();
+      packets.forEach(packet => packet.resolve());
+    },
+
+    handleRetransmitRequest(fromId) {
+      const startIndex = findPendingIndex(fromId);
+      // Each packet after a gap can cause the same request; answering all would multiply traffic.
+      if (startIndex !== -1 && fromId !== lastRequestedId) {
+        lastRequestedId = fromId;
+        retransmitPackets(startIndex);
+      }
+    },
+
+    rejectPendingPackets() {
+      clearTimeout(timer);
+      for (const {packetId, reject} of pendingPackets.splice(0)) {
+        reject(new AppError('notConfirmed', `session ended before the ack of packet ${packetId}`));
+      }
+    },
+  };
+}
