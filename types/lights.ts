@@ -6,6 +6,10 @@ export const DEFAULT_CALL_PORT = 9921;
 export type SocketType = 'udp' | 'tcp';
 export type TslVersion = '3.1' | '5.0';
 
+export const HTTP_PRESETS = ['tallyMa', 'tasmota', 'shelly', 'custom'] as const;
+
+export type HttpPreset = (typeof HTTP_PRESETS)[number];
+
 export type LightProtocolOptions =
   | {protocol: 'tallyCue'; socketType: SocketType}
   | {protocol: 'wled'}
@@ -73,4 +77,10 @@ export type Reachability = 'checking' | 'reachable' | 'unreachable' | 'unverifia
 export interface IncomingCall {
   callId: string;
   callerName: string | null;
+}
+
+/** A camera or other source, as configured on a Tally Arbiter server. */
+export interface ArbiterDevice {
+  id: string;
+  name: string;
 }

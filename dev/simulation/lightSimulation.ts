@@ -1,13 +1,26 @@
+import {combineUnsubscribes, observeValue} from '../../lib/Helpers/subscriptions';
+import type {MdnsServiceType} from '../../types/adapters/network';
 import {DEFAULT_CALL_PORT, type LightProtocolOptions, type TallyLight} from '../../types/lights';
+import type {Unsubscribe} from '../../types/store';
 import type {MdnsRegistry} from '../network/mdnsRegistry';
 import type {MountedSimulator, MountOptions, SimulatorHost} from '../network/simulatorHost';
+import {createTasmotaSimulator, type TasmotaSimulator} from '../simulators/lights/httpSimulators';
 import type {LampColor, LightSimulator} from '../simulators/lights/lightSimulator';
+import {
+  ARBITER_DEVICES,
+  ARBITER_LOGIN,
+  createTallyArbiterSimulator,
+  type TallyArbiterSimulator,
+} from '../simulators/lights/tallyArbiterSimulator';
 import {
   createTallyCueSimulator,
   type TallyCueSimulator,
 } from '../simulators/lights/tallyCueSimulator';
+import {createTslSimulator, type TslSimulator} from '../simulators/lights/tslSimulator';
+import {createWledSimulator, type WledSimulator} from '../simulators/lights/wledSimulator';
 import type {PanelCard, PanelControl, SimulationPart} from './panelCard';
 
+const TSL_DISPLAY_ADDRESS = 1;
 const CSS_COLORS: Record<LampColor, string | null> = {
   off: null,
   white: '#FFFFFF',
@@ -21,6 +34,11 @@ type MountedLight<Simulator = LightSimulator> = Simulator & MountedSimulator & {
 
 export interface LightSimulation extends SimulationPart {
   tallyCue: MountedLight<TallyCueSimulator>;
+  wled: MountedLight<WledSimulator>;
+  http: MountedLight<TasmotaSimulator>;
+  /** Its `light` needs a `passwordRef` for `ARBITER_LOGIN.password`. */
+  tallyArbiter: MountedLight<TallyArbiterSimulator>;
+  tsl: MountedLight<TslSimulator>;
 }
 
 function createLightCard(
@@ -44,36 +62,122 @@ function createLightCard(
   };
 }
 
-export async function startLightSimulation(
+async function mountLight<Simulator extends LightSimulator>(
   simulatorHost: SimulatorHost,
-  _mdns: MdnsRegistry,
-): Promise<LightSimulation> {
-  async function mountLight<Simulator extends LightSimulator>(
-    name: string,
-    simulator: Simulator,
-    mountOptions: MountOptions,
-    options: LightProtocolOptions,
-  ): Promise<MountedLight<Simulator>> {
-    const mounted = await simulatorHost.mountSimulator(simulator.handlers, mountOptions);
-    const {host, port} = mounted;
-    const light = {id: `${options.protocol}-light`, name, host, port, input: 1, ...options};
-    return {...simulator, ...mounted, light};
-  }
+  simulator: Simulator,
+  mountOptions: MountOptions,
+  options: LightProtocolOptions & Pick<TallyLight, 'name' | 'uniqueId'>,
+): Promise<MountedLight<Simulator>> {
+  const mounted = await simulatorHost.mountSimulator(simulator.handlers, mountOptions);
+  const {host, port} = mounted;
+  return {
+    ...simulator,
+    ...mounted,
+    light: {id: `${options.protocol}-light`, host, port, input: 1, ...options},
+  };
+}
 
+/** Serves HTTP and the realtime datagrams on separate ports of one link. */
+export async function mountWledLight(
+  simulatorHost: SimulatorHost,
+  simulator: WledSimulator,
+  host: string,
+): Promise<MountedLight<WledSimulator>> {
+  const {handleDatagram, handleHttpRequest} = simulator.handlers;
+  const realtime = await simulatorHost.mountSimulator(
+    {handleDatagram},
+    {host, preferredPort: 21324},
+  );
+  simulator.settings.udpPort = realtime.port;
+  return mountLight(
+    simulatorHost,
+    {...simulator, handlers: {handleHttpRequest}},
+    {host, preferredPort: 8032, link: realtime.link},
+    {name: 'WLED light', protocol: 'wled', uniqueId: simulator.settings.mac},
+  );
+}
+
+function announceLight(
+  mdns: MdnsRegistry,
+  {light, link}: MountedLight,
+  serviceType: MdnsServiceType,
+  idKey: string,
+): Unsubscribe {
+  const {name: instanceName, host, port} = light;
+  const service = {serviceType, instanceName, host, port, txt: {[idKey]: light.uniqueId!}};
+  return observeValue(
+    [link],
+    () => link.getState().isPlugged,
+    isPlugged => (isPlugged ? mdns.announceService(service) : undefined),
+  );
+}
+
+export async function startLightSimulation(
+  host: SimulatorHost,
+  mdns: MdnsRegistry,
+): Promise<LightSimulation> {
   const tallyCue = await mountLight(
-    'TallyCue light',
+    host,
     createTallyCueSimulator(),
     {host: '192.0.2.31', preferredPort: DEFAULT_CALL_PORT},
-    {protocol: 'tallyCue', socketType: 'udp'},
+    {name: 'TallyCue light', protocol: 'tallyCue', socketType: 'udp'},
+  );
+  const wled = await mountWledLight(host, createWledSimulator(), '192.0.2.32');
+  const http = await mountLight(
+    host,
+    createTasmotaSimulator(),
+    {host: '192.0.2.33', preferredPort: 8033},
+    {
+      name: 'HTTP light (Tasmota)',
+      protocol: 'http',
+      callPath: '/cm?cmnd=TimedPower1%204000%2Cblink',
+    },
+  );
+  const tallyArbiter = await mountLight(
+    host,
+    createTallyArbiterSimulator(),
+    {host: '192.0.2.34', preferredPort: 4455},
+    {
+      name: 'Tally Arbiter',
+      protocol: 'tallyArbiter',
+      deviceId: ARBITER_DEVICES[0].id,
+      uniqueId: '5d1f7a90',
+    },
+  );
+  const tsl = await mountLight(
+    host,
+    createTslSimulator(TSL_DISPLAY_ADDRESS),
+    {host: '192.0.2.35', preferredPort: 40001},
+    {
+      name: 'TSL display',
+      protocol: 'tsl',
+      version: '3.1',
+      socketType: 'udp',
+      displayAddress: TSL_DISPLAY_ADDRESS,
+    },
   );
 
   return {
     tallyCue,
+    wled,
+    http,
+    tallyArbiter,
+    tsl,
     getPanelCards: () => [
+      createLightCard(wled),
       createLightCard(tallyCue, {}, [
         {label: 'Dismiss', type: 'button', runAction: tallyCue.dismissCall},
       ]),
+      createLightCard(http),
+      createLightCard(tallyArbiter, {
+        Device: ARBITER_DEVICES[0].name,
+        Password: ARBITER_LOGIN.password,
+      }),
+      createLightCard(tsl, {'Display address': String(TSL_DISPLAY_ADDRESS)}),
     ],
-    stopSimulation: () => {},
+    stopSimulation: combineUnsubscribes([
+      announceLight(mdns, wled, '_wled._tcp', 'mac'),
+      announceLight(mdns, tallyArbiter, '_tally-arbiter._tcp', 'uuid'),
+    ]),
   };
 }

@@ -16,7 +16,7 @@ export interface Flashing {
 }
 
 interface FlashSteps {
-  /** Must not reject. The next step waits for it. */
+  /** The next step waits for it. A rejection ends the sequence early. */
   showPhase?(isLit: boolean): Promise<unknown> | void;
   restoreLight(): Promise<unknown> | void;
 }

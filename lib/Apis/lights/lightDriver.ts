@@ -1,4 +1,6 @@
+import type {z} from 'zod';
 import type {CallContext, UnreachableCause} from '../../../types/lights';
+import {parseJson} from '../../Helpers/json';
 import type {Flashing} from './flashing';
 
 export const MAX_REPLY_BYTES = 256 * 1024;
@@ -38,4 +40,24 @@ export class UnreachableError extends Error {
     this.name = 'UnreachableError';
     this.unreachableCause = unreachableCause;
   }
+}
+
+export function parseReply<Value>(json: string, schema: z.ZodType<Value>): Value {
+  const value = parseJson(json, schema);
+  if (value === null) {
+    throw new UnreachableError('wrongProtocol', 'reply is not JSON that matches the schema');
+  }
+  return value;
+}
+
+/** Returns `null` for a light without a password. */
+export async function readPassword(
+  {passwordRef}: {passwordRef?: string},
+  context: CallContext,
+): Promise<string | null> {
+  const password = passwordRef ? await context.getSecret(passwordRef) : null;
+  if (passwordRef && password === null) {
+    throw new UnreachableError('wrongLogin', 'keychain has no entry for passwordRef');
+  }
+  return password;
 }
