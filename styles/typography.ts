@@ -6,7 +6,7 @@ export const FONTS = {regular: 'Barlow-Medium', bold: 'Barlow-Bold'};
 export const TYPOGRAPHY = {
   display: {fontFamily: FONTS.bold, fontSize: 44, lineHeight: 52, fontVariant: ['tabular-nums']},
   title: {fontFamily: FONTS.bold, fontSize: 26, lineHeight: 32},
-  heading: {fontFamily: FONTS.bold, fontSize: 20, lineHeight: 25},
+  heading: {fontFamily: FONTS.bold, fontSize: 20, lineHeight: 25, fontVariant: ['tabular-nums']},
   label: {fontFamily: FONTS.bold, fontSize: 17, lineHeight: 22, fontVariant: ['tabular-nums']},
   body: {fontFamily: FONTS.regular, fontSize: 17, lineHeight: 23},
   caption: {fontFamily: FONTS.regular, fontSize: 15, lineHeight: 20},
@@ -17,6 +17,7 @@ export const TYPOGRAPHY = {
     letterSpacing: 0.8,
     textTransform: 'uppercase',
   },
+  key: {fontFamily: FONTS.bold, fontSize: 15, lineHeight: 18},
   tab: {fontFamily: FONTS.bold, fontSize: 12, lineHeight: 16},
 } satisfies Record<string, TextStyle>;
 

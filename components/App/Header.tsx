@@ -7,25 +7,29 @@ import AppText from '../Controls/AppText';
 
 interface HeaderProps {
   title?: string;
+  subtitle?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
 
 /** Navy in both palettes, so the status bar's content is always light. */
-const Header = ({title, leading, trailing}: HeaderProps) => {
+const Header = ({title, subtitle, leading, trailing}: HeaderProps) => {
   const styles = useStyles();
   const {top, left, right} = useSafeAreaInsets();
   return (
     <View style={[styles.header, {paddingTop: top, paddingLeft: left, paddingRight: right}]}>
       <View style={styles.bar}>
         {leading}
-        <AppText
-          role="heading"
-          variant="heading"
-          color="onHeader"
-          style={[styles.title, !leading && styles.titleAtEdge]}>
-          {title}
-        </AppText>
+        <View style={[styles.title, !leading && styles.titleAtEdge]}>
+          <AppText role="heading" variant="heading" color="onHeader">
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="caption" color="onHeader">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
         {trailing}
       </View>
     </View>

@@ -12,6 +12,7 @@ interface AppTextProps extends TextProps {
 const MAX_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
   display: 1.2,
   title: 1.4,
+  key: 1.3,
   tab: 1.2,
 };
 

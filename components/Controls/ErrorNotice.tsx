@@ -7,6 +7,7 @@ interface ErrorNoticeProps {
   errorCode: ErrorCode | null;
   title?: string;
   actions?: NoticeAction[];
+  onDismiss?(): void;
 }
 
 const ErrorNotice = ({errorCode, ...props}: ErrorNoticeProps) => {

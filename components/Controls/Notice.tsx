@@ -2,11 +2,14 @@ import {faCircleCheck} from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import {faCircleExclamation} from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import {faCircleInfo} from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import {faXmark} from '@fortawesome/free-solid-svg-icons/faXmark';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {RADIUS, SPACING} from '../../styles/metrics';
 import {useColors} from '../../styles/theme';
 import AppText from './AppText';
 import Icon from './Icon';
+import IconButton from './IconButton';
 import Spinner from './Spinner';
 import {TONE_COLORS} from './tones';
 import Touchable from './Touchable';
@@ -31,9 +34,11 @@ interface NoticeProps {
   actions?: NoticeAction[];
   /** Shows a spinner in place of the icon. */
   isBusy?: boolean;
+  onDismiss?(): void;
 }
 
-const Notice = ({tone, title, message, actions = [], isBusy}: NoticeProps) => {
+const Notice = ({tone, title, message, actions = [], isBusy, onDismiss}: NoticeProps) => {
+  const {t} = useTranslation();
   const colors = useColors();
   const {content, surface} = TONE_COLORS[tone];
   useAnnouncement([title, message].filter(Boolean).join('. '));
@@ -55,6 +60,15 @@ const Notice = ({tone, title, message, actions = [], isBusy}: NoticeProps) => {
           ) : null}
           {message ? <AppText variant="caption">{message}</AppText> : null}
         </View>
+        {onDismiss && (
+          <IconButton
+            icon={faXmark}
+            label={t('common.dismiss')}
+            color={content}
+            style={styles.dismissButton}
+            onPress={onDismiss}
+          />
+        )}
       </View>
       {actions.length > 0 && (
         <View style={styles.actions}>
@@ -78,6 +92,7 @@ const styles = StyleSheet.create({
   notice: {gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.panel},
   summary: {flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md},
   texts: {flex: 1},
+  dismissButton: {margin: -SPACING.md},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
   action: {
     flexGrow: 1,

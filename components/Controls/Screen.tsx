@@ -11,12 +11,14 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False when `children` fill the screen and scroll by themselves. */
   isScrollable?: boolean;
+  isFullWidth?: boolean;
 }
 
-const Screen = ({children, footer, isScrollable = true}: ScreenProps) => {
+const Screen = ({children, footer, isScrollable = true, isFullWidth}: ScreenProps) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const contentStyle = [styles.content, !isFullWidth && styles.readableWidth];
   const paddingBottom = hasTabBar ? 0 : insets.bottom;
   return (
     <View
@@ -25,7 +27,7 @@ const Screen = ({children, footer, isScrollable = true}: ScreenProps) => {
         {paddingLeft: insets.left, paddingRight: insets.right, paddingBottom},
       ]}>
       {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
           {children}
         </ScrollView>
       ) : (
@@ -33,7 +35,7 @@ const Screen = ({children, footer, isScrollable = true}: ScreenProps) => {
       )}
       {footer ? (
         <View style={styles.footerBar}>
-          <View style={[styles.content, styles.footer]}>{footer}</View>
+          <View style={[contentStyle, styles.footer]}>{footer}</View>
         </View>
       ) : null}
     </View>
@@ -46,10 +48,10 @@ const useStyles = createThemedStyles(colors => ({
     flexGrow: 1,
     alignSelf: 'center',
     width: '100%',
-    maxWidth: SIZES.maxContentWidth,
     padding: SPACING.lg,
     gap: SPACING.lg,
   },
+  readableWidth: {maxWidth: SIZES.maxContentWidth},
   footerBar: {borderTopWidth: 1, borderTopColor: colors.divider},
   footer: {paddingVertical: SPACING.md, gap: SPACING.sm},
 }));

@@ -20,6 +20,11 @@ function checkFieldSize(fieldName: 'serverUrl' | 'streamKey', value: string): vo
   }
 }
 
+/** Includes the space, because a single-line field turns a pasted line break into one. */
+function hasSeparator(text: string): boolean {
+  return text.includes(' ') || hasUnprintableCharacter(text);
+}
+
 /** Trims `text` and lowers its scheme. The rest stays as typed, since paths are case-sensitive. */
 export function parseServerUrl(text: string): string {
   const serverUrl = trimInput(text).replace(RTMP_SCHEME, scheme => scheme.toLowerCase());
@@ -27,7 +32,7 @@ export function parseServerUrl(text: string): string {
     throw new AppError('serverUrlScheme', 'serverUrl does not start with rtmp:// or rtmps://');
   }
   checkFieldSize('serverUrl', serverUrl);
-  if (hasUnprintableCharacter(serverUrl) || serverUrl.includes(' ')) {
+  if (hasSeparator(serverUrl)) {
     throw new AppError('serverUrlCharacters', 'serverUrl has a space or unprintable character');
   }
   if (!URL.parse(serverUrl)?.hostname) {
@@ -43,8 +48,11 @@ export function parseStreamKey(text: string): string {
     throw new AppError('streamKeyRequired', 'streamKey is empty');
   }
   checkFieldSize('streamKey', streamKey);
-  if (hasUnprintableCharacter(streamKey)) {
-    throw new AppError('streamKeyCharacters', 'streamKey has an unprintable character');
+  if (hasSeparator(streamKey)) {
+    throw new AppError('streamKeyCharacters', 'streamKey has a space or unprintable character');
+  }
+  if (RTMP_SCHEME.test(streamKey)) {
+    throw new AppError('streamKeyIsUrl', 'streamKey starts with rtmp:// or rtmps://');
   }
   return streamKey;
 }
@@ -64,4 +72,25 @@ export function maskStreamKey(streamKey: string): string {
   const suffix =
     characters.length > VISIBLE_KEY_LENGTH ? characters.slice(-VISIBLE_KEY_LENGTH) : [];
   return `••••${suffix.join('')}`;
+}
+
+/** Keeps the scheme and host. The rest of a captured URL can hold a token. */
+export function maskServerUrl(serverUrl: string): string {
+  const {protocol, host} = new URL(serverUrl);
+  return `${protocol}//${host}/••••`;
+}
+
+/**
+ * Splits `rtmp://host/application/key`, the form that FFmpeg takes. Returns `null` unless the path
+ * has a segment after the application. A query string stays with the key.
+ */
+export function splitServerUrl(text: string): Omit<StreamSettings, 'serviceName'> | null {
+  const url = trimInput(text);
+  const [path] = url.split('?');
+  const segments = path.replace(RTMP_SCHEME, '').split('/');
+  if (!RTMP_SCHEME.test(url) || segments.length < 3 || segments.includes('')) {
+    return null;
+  }
+  const separatorIndex = path.lastIndexOf('/');
+  return {serverUrl: url.slice(0, separatorIndex), streamKey: url.slice(separatorIndex + 1)};
 }

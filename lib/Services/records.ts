@@ -20,6 +20,8 @@ export type RecordUpdate = (
 export interface RecordService {
   /** Holds only what the database has committed. */
   store: ReadonlyStore<StoredRecords>;
+  /** References without a keychain entry at launch, as after restoring a backup on another phone. */
+  missingSecrets: ReadonlyStore<{secretRefs: string[]}>;
   loadRecords(): Promise<void>;
   /**
    * Runs updates one at a time: new secrets first, then the rows in one transaction, then the
@@ -44,6 +46,7 @@ export function createRecordService({
   keychain,
 }: Pick<StorageAdapters, 'sqlite' | 'keychain'>): RecordService {
   const store = createStore<StoredRecords>(() => NO_RECORDS);
+  const missingSecrets = createStore<{secretRefs: string[]}>(() => ({secretRefs: []}));
   const enqueueTask = createSerialQueue();
   let repository: RecordRepository | null = null;
 
@@ -54,8 +57,13 @@ export function createRecordService({
     }
   }
 
-  async function deleteOrphanedSecrets(): Promise<void> {
-    await deleteUnreferencedSecrets(await keychain.listSecretRefs());
+  async function reconcileKeychain(): Promise<void> {
+    const storedRefs = new Set(await keychain.listSecretRefs());
+    const referencedRefs = [...listSecretRefs(store.getState())];
+    missingSecrets.setState({
+      secretRefs: referencedRefs.filter(secretRef => !storedRefs.has(secretRef)),
+    });
+    await deleteUnreferencedSecrets([...storedRefs]);
   }
 
   async function applyUpdate(update: RecordUpdate): Promise<void> {
@@ -85,11 +93,12 @@ export function createRecordService({
 
   return {
     store,
+    missingSecrets,
     loadRecords: () =>
       enqueueTask(async () => {
         repository = await openRecordRepository(sqlite).catch(rethrowAs('databaseUnreadable'));
         store.setState(repository.initialRecords);
-        enqueueTask(deleteOrphanedSecrets).catch(ignoreError);
+        enqueueTask(reconcileKeychain).catch(ignoreError);
       }),
     updateRecords: update => enqueueTask(() => applyUpdate(update)),
     // Not queued: behind a pending update, `secretRef` could be replaced before it is read.
@@ -97,7 +106,7 @@ export function createRecordService({
     deleteAllRecords: () =>
       enqueueTask(async () => {
         await applyUpdate(() => NO_RECORDS);
-        await deleteOrphanedSecrets().catch(rethrowAs('keychainFailed'));
+        await reconcileKeychain().catch(rethrowAs('keychainFailed'));
       }),
   };
 }
