@@ -89,3 +89,9 @@ body:has(.has-panel) > div:not(#root) > * {
   color: var(--on-tally);
   text-align: center;
 }
+
+.web-page {
+  flex: 1;
+  min-height: 0;
+  border: 0;
+}
