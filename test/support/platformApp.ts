@@ -1,0 +1,80 @@
+import {SECRETS_FILE_NAME} from '../../dev/phone/nodeStorage';
+import {submitConsent} from './authBrowser';
+import {createFakePlatformApi} from './fakePlatformApi';
+import {createTestApp, createTestEnvironment} from './testApp';
+
+export const DAY_MS = 24 * 60 * 60000;
+export const SUNDAY_MORNING = new Date(2030, 2, 3, 9);
+
+const TIMER_STEP_MS = 250;
+
+/** Advances the fake timers until `promise` settles. */
+export async function runUntilSettled(promise) {
+  let isSettled = false;
+  Promise.allSettled([promise]).then(() => (isSettled = true));
+  await jest.advanceTimersByTimeAsync(0);
+  while (!isSettled) {
+    await jest.advanceTimersByTimeAsync(TIMER_STEP_MS);
+  }
+  return promise;
+}
+
+export function installFakeTimers() {
+  beforeEach(() => jest.useFakeTimers({now: SUNDAY_MORNING}));
+  afterEach(() => jest.useRealTimers());
+}
+
+/** A running app with helpers for platform tests. It reaches devices only with `hasWifi`. */
+export async function startPlatformApp({hasWifi = false, ...options} = {}) {
+  const environment = options.environment ?? (await createTestEnvironment());
+  const {platforms} = environment.simulation;
+  const api = options.api ?? createFakePlatformApi(platforms);
+  const app = await createTestApp({...options, environment});
+  const {services, files, network} = app;
+  app.phone.store.setState({hasWifi});
+  await services.lifecycle.startApp();
+  await services.lifecycle.completeOnboarding();
+  await jest.advanceTimersByTimeAsync(0);
+
+  const getRecords = services.records.store.getState;
+  const getYouTubeAccountId = () =>
+    getRecords().accounts.find(({platform}) => platform === 'youtube').id;
+
+  return {
+    ...app,
+    api,
+    youtube: platforms.youtube,
+    twitch: platforms.twitch,
+    getRecords,
+    getSecrets: () => Object.values(JSON.parse(files.get(SECRETS_FILE_NAME)?.toString() ?? '{}')),
+    getDestinationKey: () => services.records.getSecret(getRecords().destinations[0].keyRef),
+    connectAccount(platform, decision = 'allow') {
+      app.adapters.system.authBrowser.user.decision = decision;
+      const onUserCode = prompt =>
+        submitConsent(network.transport, prompt.verificationUrl, decision);
+      const connection = services.accounts.connectAccount(platform, {onUserCode});
+      // The PKCE digest takes real time, during which the fake clock must stand still.
+      return (platform === 'twitch' ? runUntilSettled(connection) : connection).finally(() =>
+        jest.advanceTimersByTimeAsync(0),
+      );
+    },
+    createBroadcast: (values = {}, signal = undefined) =>
+      services.broadcasts.createBroadcast(
+        getYouTubeAccountId(),
+        {title: 'Sunday {date}', visibility: 'unlisted', scheduledAt: null, ...values},
+        signal,
+      ),
+    chooseBroadcast: ({id}) => services.broadcasts.chooseBroadcast(getYouTubeAccountId(), id),
+    listBroadcasts: (signal = undefined) =>
+      services.broadcasts.listChannelBroadcasts(getYouTubeAccountId(), signal),
+    restartApp() {
+      services.lifecycle.stopApp();
+      return startPlatformApp({...options, hasWifi, environment, files, api});
+    },
+  };
+}
+
+export async function startConnectedApp(platform, options = {}) {
+  const app = await startPlatformApp(options);
+  return {...app, ...(await app.connectAccount(platform))};
+}
