@@ -34,6 +34,11 @@ export interface Broadcast {
   createdAt: string;
 }
 
+export type BroadcastSummary = Pick<
+  Broadcast,
+  'remoteBroadcastId' | 'title' | 'visibility' | 'scheduledAt' | 'state'
+>;
+
 export interface TitleTemplate {
   id: string;
   text: string;

@@ -1,16 +1,24 @@
 import {AppError} from './appError';
 import {countCharacters, normalizeLine} from './textInput';
 
-export const DATE_PLACEHOLDER = '{date}';
-
 const MAX_TITLE_LENGTH = 100;
 /** Keyboards capitalise the word and add spaces inside the braces. */
 const PLACEHOLDER_PATTERN = /\{ ?date ?\}/gi;
 
-export function expandTitle(text: string, date: Date, languageTag: string): string {
+export function appendDatePlaceholder(text: string): string {
+  return normalizeLine(`${text} {date}`);
+}
+
+function expandTitle(text: string, date: Date, languageTag: string): string {
   return normalizeLine(text).replace(PLACEHOLDER_PATTERN, () =>
     date.toLocaleDateString(languageTag, {day: 'numeric', month: 'short', year: 'numeric'}),
   );
+}
+
+/** Returns the expanded title, or `null` for a text that is oversized or has no placeholder. */
+export function previewTitle(text: string, date: Date, languageTag: string): string | null {
+  const hasPreview = countCharacters(text) <= MAX_TITLE_LENGTH && text.match(PLACEHOLDER_PATTERN);
+  return hasPreview ? expandTitle(text, date, languageTag) : null;
 }
 
 function checkTitleLength(title: string): void {

@@ -11,6 +11,13 @@ export interface BroadcastFormValues {
   scheduledAt: Date | null;
 }
 
+/** The first full hour of local time that is more than 30 minutes away. */
+export function getDefaultStartTime(): Date {
+  const startTime = new Date(Date.now() + 90 * 60000);
+  startTime.setMinutes(0, 0, 0);
+  return startTime;
+}
+
 export function parseFormTitle(values: BroadcastFormValues, languageTag: string): string {
   return parseTitle(values.title, values.scheduledAt ?? new Date(), languageTag);
 }

@@ -1,6 +1,6 @@
 import {v4 as createUuid} from 'uuid';
 import {shallow} from 'zustand/vanilla/shallow';
-import type {Broadcast, BroadcastState, Ingest} from '../../../types/platforms';
+import type {Broadcast, BroadcastState, BroadcastSummary, Ingest} from '../../../types/platforms';
 import type {YouTubeApi} from '../../Apis/youtube/youtubeApi';
 import type {RemoteBroadcast} from '../../Apis/youtube/youtubeResources';
 import {AppError} from '../../Helpers/appError';
@@ -19,11 +19,6 @@ const STATE_BY_STATUS: Record<RemoteBroadcast['status'], BroadcastState> = {
   complete: 'complete',
   revoked: 'failed',
 };
-
-export type BroadcastSummary = Pick<
-  Broadcast,
-  'remoteBroadcastId' | 'title' | 'visibility' | 'scheduledAt' | 'state'
->;
 
 export interface BoundStream {
   streamId: string;

@@ -1,5 +1,5 @@
 import type {i18n} from 'i18next';
-import type {Broadcast, Ingest, RequestContext} from '../../../types/platforms';
+import type {Broadcast, BroadcastSummary, Ingest, RequestContext} from '../../../types/platforms';
 import {requireIngest, type YouTubeApi} from '../../Apis/youtube/youtubeApi';
 import type {RemoteBroadcast} from '../../Apis/youtube/youtubeResources';
 import {AppError, ignoreError} from '../../Helpers/appError';
@@ -9,12 +9,7 @@ import type {Preferences, PreferenceService} from '../preferences';
 import type {RecordService} from '../records';
 import {parseFormStartTime, parseFormTitle, type BroadcastFormValues} from './broadcastForm';
 import {createBroadcastInsertion} from './broadcastInsertion';
-import {
-  summarizeBroadcast,
-  type BoundStream,
-  type BroadcastRows,
-  type BroadcastSummary,
-} from './broadcastRows';
+import {summarizeBroadcast, type BoundStream, type BroadcastRows} from './broadcastRows';
 import type {TokenService} from './tokens';
 
 export interface BroadcastSetup {

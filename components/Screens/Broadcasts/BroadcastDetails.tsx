@@ -1,0 +1,31 @@
+import {StyleSheet, View} from 'react-native';
+import {SPACING} from '../../../styles/metrics';
+import type {Broadcast} from '../../../types/platforms';
+import AppText from '../../Controls/AppText';
+import BroadcastStateChip from './BroadcastStateChip';
+import {useBroadcastCaption} from './useBroadcastCaption';
+import ViewerLink from './ViewerLink';
+
+interface BroadcastDetailsProps {
+  broadcast: Broadcast;
+}
+
+const BroadcastDetails = ({broadcast}: BroadcastDetailsProps) => {
+  const formatCaption = useBroadcastCaption();
+  return (
+    <View style={styles.details}>
+      <BroadcastStateChip state={broadcast.state} />
+      <AppText variant="heading">{broadcast.title}</AppText>
+      <AppText variant="caption" color="textMuted">
+        {formatCaption(broadcast)}
+      </AppText>
+      {broadcast.state !== 'failed' && <ViewerLink url={broadcast.viewerUrl} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  details: {gap: SPACING.xs, padding: SPACING.lg},
+});
+
+export default BroadcastDetails;
