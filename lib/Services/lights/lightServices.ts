@@ -4,6 +4,7 @@ import {selectTallyState} from '../../Helpers/switcherSnapshot';
 import type {CoreServices} from '../coreServices';
 import type {DeviceServices} from '../devices/deviceServices';
 import {createCallReceiverService, type CallReceiverService} from './callReceiver';
+import {trackLightAddresses} from './lightAddressTracking';
 import {createLightCallService, type LightCallService} from './lightCalls';
 import {createLightReachabilityService, type LightReachabilityService} from './lightReachability';
 import {createLightService, type LightService} from './lights';
@@ -29,6 +30,7 @@ export function createLightServices(
   });
   const dependencies = {...services, getCallContext};
   const lightCalls = createLightCallService(dependencies);
+  services.lifecycle.registerTask(() => trackLightAddresses(services));
   return {
     lights: createLightService(dependencies),
     lightCalls,
