@@ -25,6 +25,8 @@ import KeyNotice from '../Screens/Destinations/KeyNotice';
 import {useDestinationSummary} from '../Screens/Destinations/useDestinationText';
 import DeviceNotices from '../Screens/Devices/DeviceNotices';
 import SavedDeviceRow from '../Screens/Devices/SavedDeviceRow';
+import SignInNotice from './ConnectPlatform/SignInNotice';
+import StoredKeyNotice from './ConnectPlatform/StoredKeyNotice';
 
 interface SendPanelProps extends Pick<ScreenProps<'SendToDevice'>, 'navigation'> {
   destination: Destination;
@@ -73,6 +75,8 @@ const SendPanel = ({destination, navigation}: SendPanelProps) => {
   return (
     <Screen footer={footer}>
       <DeviceNotices />
+      {isConfirmed && <StoredKeyNotice destinationId={destination.id} />}
+      <SignInNotice accountId={destination.accountId} />
       <Section title={t('home.destination')}>
         <Row icon={faKey} title={destination.label} subtitle={useDestinationSummary(destination)}>
           {serverUrl !== '' && (

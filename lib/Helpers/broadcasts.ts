@@ -1,7 +1,16 @@
 import type {Broadcast} from '../../types/platforms';
+import type {Destination} from '../../types/records';
 
 /** Keeps a broadcast that was created just before midnight from counting as another day's. */
 const SAME_DAY_TOLERANCE_MS = 60 * 60000;
+
+/** An account has exactly one destination. */
+export function findAccountDestination(
+  destinations: Destination[],
+  accountId?: string,
+): Destination | null {
+  return destinations.find(destination => destination.accountId === accountId) ?? null;
+}
 
 export function isBroadcastOpen({state}: Pick<Broadcast, 'state'>): boolean {
   return state !== 'complete' && state !== 'failed';

@@ -1,19 +1,38 @@
+import {faPaperPlane} from '@fortawesome/free-solid-svg-icons/faPaperPlane';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+import {findAccountDestination} from '../../../lib/Helpers/broadcasts';
 import {findRow} from '../../../lib/Helpers/rows';
+import {isEncoderRunning} from '../../../lib/Helpers/switcherSnapshot';
 import type {ScreenProps} from '../../App/routes';
-import {useRecords} from '../../App/servicesContext';
+import {useActiveEncoder, useRecords, useServices} from '../../App/servicesContext';
 import Button from '../../Controls/Button';
 import ErrorNotice from '../../Controls/ErrorNotice';
 import Screen from '../../Controls/Screen';
 import Section from '../../Controls/Section';
+import StreamButton from '../Home/StreamButton';
 import BroadcastDetails from './BroadcastDetails';
 
 const BroadcastReadyScreen = ({navigation, route}: ScreenProps<'BroadcastReady'>) => {
   const {t} = useTranslation();
   const broadcast = useRecords(({broadcasts}) => findRow(broadcasts, route.params.broadcastId));
   const destinationId = useRecords(
-    ({destinations}) => destinations.find(({accountId}) => accountId === broadcast?.accountId)?.id,
+    ({destinations}) => findAccountDestination(destinations, broadcast?.accountId)?.id,
   );
+  const isStarting = useStore(
+    useServices().streamControl.store,
+    ({operation}) => operation === 'starting',
+  );
+  const isRunning = useActiveEncoder(({snapshot}) => isEncoderRunning(snapshot));
+
+  // Go Live has no questions left once the encoder runs, and Home shows its progress.
+  useEffect(() => {
+    if (isStarting && isRunning) {
+      navigation.popTo('Tabs', {screen: 'Stream'});
+    }
+  }, [isRunning, isStarting, navigation]);
+
   if (!broadcast || !destinationId) {
     return (
       <Screen>
@@ -24,10 +43,16 @@ const BroadcastReadyScreen = ({navigation, route}: ScreenProps<'BroadcastReady'>
   return (
     <Screen
       footer={
-        <Button
-          label={t('screens.SendToDevice')}
-          onPress={() => navigation.navigate('SendToDevice', {destinationId})}
-        />
+        <>
+          <StreamButton isLarge />
+          {/* Last, so that a late second tap on Create cannot go live. */}
+          <Button
+            label={t('screens.SendToDevice')}
+            icon={faPaperPlane}
+            variant="secondary"
+            onPress={() => navigation.navigate('SendToDevice', {destinationId})}
+          />
+        </>
       }>
       <Section>
         <BroadcastDetails broadcast={broadcast} />

@@ -1,9 +1,11 @@
 import Screen from '../../Controls/Screen';
 import OpenPageNotice from '../../Modals/KeyCapture/OpenPageNotice';
 import DeviceNotices from '../Devices/DeviceNotices';
+import BroadcastSection from './BroadcastSection';
 import DestinationSection from './DestinationSection';
 import DeviceSection from './DeviceSection';
 import EncoderWarnings from './EncoderWarnings';
+import PlatformNotices from './PlatformNotices';
 import StreamButton from './StreamButton';
 import StreamStatusPanel from './StreamStatusPanel';
 
@@ -11,8 +13,10 @@ const HomeScreen = () => (
   <Screen footer={<StreamButton isLarge />}>
     <DeviceNotices />
     <EncoderWarnings />
+    <PlatformNotices />
     <StreamStatusPanel />
     <OpenPageNotice />
+    <BroadcastSection />
     <DeviceSection />
     <DestinationSection />
   </Screen>

@@ -1,94 +1,80 @@
-import {faStop} from '@fortawesome/free-solid-svg-icons/faStop';
 import {faTowerBroadcast} from '@fortawesome/free-solid-svg-icons/faTowerBroadcast';
-import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {isEncoderRunning} from '../../../lib/Helpers/switcherSnapshot';
+import {needsYouTubeToStart} from '../../../lib/Services/stream/broadcastSteps';
 import {getEncoderErrorCode} from '../../../lib/Services/stream/encoderSteps';
-import type {GoLiveConsent} from '../../../lib/Services/stream/streamControl';
-import {useActiveDestination, useActiveEncoder, useServices} from '../../App/servicesContext';
+import {
+  useActiveDestination,
+  useActiveEncoder,
+  useRecords,
+  useServices,
+} from '../../App/servicesContext';
 import AppText from '../../Controls/AppText';
 import Button from '../../Controls/Button';
-import ConfirmDialog from '../../Controls/ConfirmDialog';
 import ErrorNotice from '../../Controls/ErrorNotice';
-import GoLivePrompt, {type PromptedQuestion} from './GoLivePrompt';
+import {useHasInternet} from '../../Modals/ConnectPlatform/useHasInternet';
+import BroadcastEndNotice from './BroadcastEndNotice';
+import EndBroadcastButton from './EndBroadcastButton';
+import StopButton from './StopButton';
+import {useBroadcastMismatch, useIsStreamChanging} from './useBroadcastStatus';
+import {useGoLive} from './useGoLive';
 
 interface StreamButtonProps {
   isLarge?: boolean;
 }
 
-/** Go Live or Stop, with their questions and failures. Home and Switcher share it. */
+/** Go Live, Resume, Stop and End broadcast, with their questions and failures. */
 const StreamButton = ({isLarge}: StreamButtonProps) => {
   const {t} = useTranslation();
-  const {navigate} = useNavigation();
-  const {streamControl, keyCapture} = useServices();
+  const {streamControl} = useServices();
   const {operation, errorCode} = useStore(streamControl.store);
-  const destination = useActiveDestination();
   const isRunning = useActiveEncoder(({snapshot}) => isEncoderRunning(snapshot));
-  const unavailableCode = useActiveEncoder(getEncoderErrorCode);
-  const [prompt, setPrompt] = useState<{question: PromptedQuestion; consents: GoLiveConsent[]}>();
-  const [isConfirmingStop, setIsConfirmingStop] = useState(false);
+  const isChanging = useIsStreamChanging();
+  const notLiveStatus = useBroadcastMismatch('notLive');
+  const noVideoStatus = useBroadcastMismatch('encoderStopped', 'noVideo', 'encoderUnknown');
+  const activeDestination = useActiveDestination();
+  const heldStatus = noVideoStatus?.isKeyHeld ? noVideoStatus : notLiveStatus;
+  const destination = heldStatus?.destination ?? activeDestination;
+  const {goLive, promptElement} = useGoLive(destination?.id);
 
-  const goLive = async (consents: GoLiveConsent[]) => {
-    setPrompt(undefined);
-    const question = await streamControl.startStream(consents);
-    if (question?.type === 'chooseDestination') {
-      navigate('Destinations');
-    } else if (question?.type === 'captureKey') {
-      keyCapture.startCapture(question.destination);
-    } else if (question) {
-      setPrompt({question, consents: [...consents, question.type]});
-    }
-  };
+  const hasInternet = useHasInternet();
+  const needsInternet = useRecords(records => needsYouTubeToStart(records, destination));
+  const encoderErrorCode = useActiveEncoder(getEncoderErrorCode);
+  const unavailableCode = encoderErrorCode ?? (needsInternet && !hasInternet ? 'noInternet' : null);
+
+  // With the link lost, Stop can still end the broadcast.
+  const isLostOnAir = encoderErrorCode !== null && noVideoStatus?.isKeyHeld;
+  const hasStop = isRunning || operation !== null || isLostOnAir;
+  const hasGoLive = !hasStop || (notLiveStatus !== null && !operation);
+  const hasEnd = !isChanging && !(hasStop && noVideoStatus?.isKeyHeld);
 
   return (
     <>
       <ErrorNotice errorCode={errorCode} onDismiss={streamControl.dismissError} />
-      {unavailableCode && unavailableCode !== errorCode && (
+      <BroadcastEndNotice />
+      {hasGoLive && unavailableCode && unavailableCode !== errorCode && (
         <AppText variant="caption" color="textMuted">
           {t(`errors.${unavailableCode}`)}
         </AppText>
       )}
-      {isRunning || operation ? (
-        <Button
-          isLarge={isLarge}
-          variant="danger"
-          icon={faStop}
-          label={t('stream.stop')}
-          detail={operation ? t(`stream.operations.${operation}`) : undefined}
-          isBusy={operation === 'stopping'}
-          onPress={() => setIsConfirmingStop(true)}
-        />
-      ) : (
+      {hasEnd && noVideoStatus?.broadcast && (
+        <EndBroadcastButton broadcast={noVideoStatus.broadcast} />
+      )}
+      {hasStop && <StopButton isLarge={isLarge && !hasGoLive} />}
+      {hasGoLive && (
         <Button
           isLarge={isLarge}
           icon={faTowerBroadcast}
-          label={t('stream.goLive')}
+          label={t(
+            noVideoStatus?.destination === destination ? 'broadcast.resume' : 'stream.goLive',
+          )}
           detail={destination ? t('stream.toDestination', {name: destination.label}) : undefined}
           disabled={unavailableCode !== null}
-          onPress={() => goLive([])}
+          onPress={goLive}
         />
       )}
-      {prompt && (
-        <GoLivePrompt
-          question={prompt.question}
-          onConsent={() => goLive(prompt.consents)}
-          onClose={() => setPrompt(undefined)}
-        />
-      )}
-      {isConfirmingStop && (
-        <ConfirmDialog
-          title={t('stream.stopTitle')}
-          message={t('stream.stopMessage')}
-          confirmLabel={t('stream.stopConfirm')}
-          cancelLabel={t('stream.keepStreaming')}
-          onConfirm={() => {
-            streamControl.stopStream();
-          }}
-          onClose={() => setIsConfirmingStop(false)}
-        />
-      )}
+      {promptElement}
     </>
   );
 };

@@ -20,6 +20,7 @@ export const TONE_BY_STREAM_STATE: Record<StreamDisplayState, Tone> = {
   connecting: 'warning',
   interrupted: 'warning',
   stopping: 'warning',
+  notLive: 'warning',
   streaming: 'onAir',
 };
 

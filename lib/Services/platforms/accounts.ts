@@ -2,7 +2,7 @@ import {v4 as createUuid} from 'uuid';
 import type {Platform, PlatformAccount, PlatformApi} from '../../../types/platforms';
 import type {Destination} from '../../../types/records';
 import {ignoreError} from '../../Helpers/appError';
-import {findOpenBroadcast} from '../../Helpers/broadcasts';
+import {findAccountDestination, findOpenBroadcast} from '../../Helpers/broadcasts';
 import {findRow, removeRow, upsertRow} from '../../Helpers/rows';
 import type {PhoneStatusService} from '../phoneStatus';
 import type {PreferenceService} from '../preferences';
@@ -38,7 +38,7 @@ function createDestination(destinations: Destination[], account: PlatformAccount
     isKeyUsed: false,
     captureUrl: null,
     order: Math.max(-1, ...destinations.map(({order}) => order)) + 1,
-    ...destinations.find(({accountId}) => accountId === account.id),
+    ...findAccountDestination(destinations, account.id),
     label: account.channelName,
   };
 }

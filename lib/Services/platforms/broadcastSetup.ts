@@ -1,15 +1,16 @@
 import type {i18n} from 'i18next';
-import type {Broadcast, BroadcastSummary, Ingest, RequestContext} from '../../../types/platforms';
+import type {Broadcast, BroadcastSummary, RequestContext} from '../../../types/platforms';
 import {requireIngest, type YouTubeApi} from '../../Apis/youtube/youtubeApi';
 import type {RemoteBroadcast} from '../../Apis/youtube/youtubeResources';
 import {AppError, ignoreError} from '../../Helpers/appError';
-import {isBroadcastOpen} from '../../Helpers/broadcasts';
+import {findAccountDestination, isBroadcastOpen} from '../../Helpers/broadcasts';
 import {normalizeLine} from '../../Helpers/textInput';
 import type {Preferences, PreferenceService} from '../preferences';
 import type {RecordService} from '../records';
 import {parseFormStartTime, parseFormTitle, type BroadcastFormValues} from './broadcastForm';
 import {createBroadcastInsertion} from './broadcastInsertion';
 import {summarizeBroadcast, type BoundStream, type BroadcastRows} from './broadcastRows';
+import {isIngestStored} from './platformDestination';
 import type {TokenService} from './tokens';
 
 export interface BroadcastSetup {
@@ -30,8 +31,8 @@ export interface BroadcastSetup {
     remoteBroadcastId: string,
     signal?: AbortSignal,
   ): Promise<string>;
-  /** Stores the broadcast's present state and key. Resolves `null` if it is no longer open. */
-  fetchBroadcastIngest(broadcast: Broadcast, signal?: AbortSignal): Promise<Ingest | null>;
+  /** Stores the broadcast's present state and key. Resolves false if it is no longer open. */
+  refreshBroadcastKey(broadcast: Broadcast, signal?: AbortSignal): Promise<boolean>;
 }
 
 /** Broadcasts without a start time come last. */
@@ -88,9 +89,7 @@ export function createBroadcastSetup({
     );
 
   function activateDestination(accountId: string, changes?: Partial<Preferences>): Promise<void> {
-    const destination = records.store
-      .getState()
-      .destinations.find(row => row.accountId === accountId);
+    const destination = findAccountDestination(records.store.getState().destinations, accountId);
     return preferences.updatePreferences({
       ...changes,
       activeDestinationId: destination?.id ?? null,
@@ -164,10 +163,13 @@ export function createBroadcastSetup({
       return id;
     },
 
-    async fetchBroadcastIngest({id, accountId, remoteBroadcastId}, signal) {
+    async refreshBroadcastKey({id, accountId, remoteBroadcastId, remoteStreamId}, signal) {
       const {remote, stream} = await fetchBoundBroadcast(accountId, remoteBroadcastId, signal);
-      await rows.updateBroadcast(id, remote, stream);
-      return stream?.ingest ?? null;
+      const isStored =
+        stream?.streamId === remoteStreamId &&
+        (await isIngestStored(records, accountId, stream.ingest));
+      await rows.updateBroadcast(id, remote, isStored ? undefined : stream);
+      return stream !== undefined;
     },
   };
 }

@@ -16,15 +16,13 @@ const MAX_REFUSAL_COUNT = 3;
 type NextStep = TransitionTarget | 'wait' | 'done';
 
 export interface BroadcastTransitions {
-  /** Resolves when YouTube receives video on the broadcast's stream. */
-  waitForActiveStream(broadcast: Broadcast, signal?: AbortSignal): Promise<void>;
-  /** Resolves when YouTube reports the broadcast as live. */
-  startBroadcast(broadcast: Broadcast, signal?: AbortSignal): Promise<void>;
+  /** Waits for video on the stream, and resolves when YouTube reports the broadcast as live. */
+  transitionToLive(broadcast: Broadcast, signal?: AbortSignal): Promise<void>;
   /**
    * Completes a live broadcast; one that never went live stays open for later. After a rejection
    * the row has `isEndPending`.
    */
-  endBroadcast(broadcast: Broadcast, signal?: AbortSignal): Promise<void>;
+  completeBroadcast(broadcast: Broadcast, signal?: AbortSignal): Promise<void>;
 }
 
 function getStepToLive({status, needsTesting}: RemoteBroadcast): NextStep {
@@ -42,7 +40,14 @@ function getStepToLive({status, needsTesting}: RemoteBroadcast): NextStep {
   }
 }
 
-function getStepToComplete({status}: RemoteBroadcast): NextStep {
+/** A broadcast that was bound to another stream in YouTube Studio is another encoder's. */
+function getStepToComplete(
+  {status, streamId}: RemoteBroadcast,
+  {remoteStreamId}: Broadcast,
+): NextStep {
+  if (streamId !== remoteStreamId) {
+    return 'done';
+  }
   if (status === 'liveStarting') {
     return 'wait';
   }
@@ -98,33 +103,41 @@ export function createBroadcastTransitions({
     );
   }
 
-  return {
-    async waitForActiveStream({accountId, remoteStreamId}, signal) {
-      for (let pollIndex = 0; remoteStreamId && pollIndex < MAX_STREAM_POLL_COUNT; pollIndex++) {
-        const stream = await tokens.runAuthorized(
-          accountId,
-          context => youtube.getStream(context, remoteStreamId),
-          signal,
-        );
-        if (stream?.isActive) {
-          return;
-        }
-        await waitForDelay(getBackoffDelayMs(pollIndex), signal);
+  async function waitForActiveStream(
+    {accountId, remoteStreamId}: Broadcast,
+    signal?: AbortSignal,
+  ): Promise<void> {
+    for (let pollIndex = 0; remoteStreamId && pollIndex < MAX_STREAM_POLL_COUNT; pollIndex++) {
+      const stream = await tokens.runAuthorized(
+        accountId,
+        context => youtube.getStream(context, remoteStreamId),
+        signal,
+      );
+      if (stream?.isActive) {
+        return;
       }
-      throw new AppError('streamInactive', `stream ${remoteStreamId} did not become active`);
-    },
+      await waitForDelay(getBackoffDelayMs(pollIndex), signal);
+    }
+    throw new AppError('streamInactive', `stream ${remoteStreamId} did not become active`);
+  }
 
-    async startBroadcast(broadcast, signal) {
+  return {
+    async transitionToLive(broadcast, signal) {
+      await rows.setEndPending(broadcast.id, false);
+      if (broadcast.state === 'live') {
+        return;
+      }
+      await waitForActiveStream(broadcast, signal);
       const remote = await runTransitions(broadcast, getStepToLive, signal);
       if (remote?.status !== 'live') {
         throw new AppError('broadcastClosed', `broadcast has status ${remote?.status}`);
       }
     },
 
-    async endBroadcast(broadcast, signal) {
+    async completeBroadcast(broadcast, signal) {
       // A full disk must not keep the broadcast live.
       await rows.setEndPending(broadcast.id, true).catch(ignoreError);
-      await runTransitions(broadcast, getStepToComplete, signal);
+      await runTransitions(broadcast, remote => getStepToComplete(remote, broadcast), signal);
       await rows.setEndPending(broadcast.id, false);
     },
   };

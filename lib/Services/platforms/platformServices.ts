@@ -7,15 +7,16 @@ import {startAccountVerification} from './accountVerification';
 import {createTwitchAuthorizer, createYouTubeAuthorizer} from './authorization';
 import {createBroadcastRows} from './broadcastRows';
 import {createBroadcastSetup, type BroadcastSetup} from './broadcastSetup';
+import {createBroadcastSync, type BroadcastSync} from './broadcastSync';
 import {createBroadcastTransitions, type BroadcastTransitions} from './broadcastTransitions';
+import {createPlatformKeyService, type PlatformKeyService} from './platformKeys';
 import {createTemplateService, type TemplateService} from './templates';
 import {createTokenService} from './tokens';
 
-export type BroadcastService = BroadcastSetup & BroadcastTransitions;
-
 export interface PlatformServices {
   accounts: AccountService;
-  broadcasts: BroadcastService;
+  broadcasts: BroadcastSetup & BroadcastSync & BroadcastTransitions;
+  platformKeys: PlatformKeyService;
   templates: TemplateService;
 }
 
@@ -32,14 +33,17 @@ export function createPlatformServices(
   };
   const tokens = createTokenService({...core, apis});
   const dependencies = {...core, ...apis, tokens, rows: createBroadcastRows(core.records, youtube)};
+  const setup = createBroadcastSetup(dependencies);
   core.lifecycle.registerTask(() => startAccountVerification(dependencies));
 
   return {
     accounts: createAccountService({...core, apis, authorizers}),
     broadcasts: {
-      ...createBroadcastSetup(dependencies),
+      ...setup,
+      ...createBroadcastSync(dependencies),
       ...createBroadcastTransitions(dependencies),
     },
+    platformKeys: createPlatformKeyService({...core, apis, tokens, setup}),
     templates: createTemplateService(core),
   };
 }

@@ -16,6 +16,8 @@ export const CACHE_WARNING_PERCENT = 20;
 export interface EncoderMonitorState {
   /** The destinations whose full URL and key the encoder reports; `null` during the comparison. */
   heldDestinationIds: string[] | null;
+  /** The result of the last comparison with this encoder connected. */
+  lastHeldDestinationIds: string[];
   hasConnectingTimedOut: boolean;
 }
 
@@ -30,6 +32,7 @@ export function createEncoderMonitor(
 ): ReadonlyStore<EncoderMonitorState> {
   const store = createStore<EncoderMonitorState>(() => ({
     heldDestinationIds: [],
+    lastHeldDestinationIds: [],
     hasConnectingTimedOut: false,
   }));
 
@@ -48,7 +51,7 @@ export function createEncoderMonitor(
   }
 
   function startComparison(): Unsubscribe {
-    const {connection} = activeEncoder.getState();
+    const {connection, snapshot} = activeEncoder.getState();
     let isCurrent = true;
     store.setState({heldDestinationIds: null});
     Promise.all(
@@ -56,7 +59,15 @@ export function createEncoderMonitor(
         const settings = await destinations.readStreamSettings(destination).catch(ignoreError);
         return settings && connection?.hasStreamSettings(settings) ? [destination.id] : [];
       }),
-    ).then(ids => isCurrent && store.setState({heldDestinationIds: ids.flat()}));
+    ).then(results => {
+      const ids = results.flat();
+      if (isCurrent) {
+        store.setState({
+          heldDestinationIds: ids,
+          ...(snapshot.stream && {lastHeldDestinationIds: ids}),
+        });
+      }
+    });
     return () => {
       isCurrent = false;
     };
@@ -81,6 +92,11 @@ export function createEncoderMonitor(
 
   lifecycle.registerTask(() =>
     combineUnsubscribes([
+      observeValue(
+        [activeEncoder],
+        () => activeEncoder.getState().switcher?.id,
+        () => store.setState({lastHeldDestinationIds: []}),
+      ),
       observeValue([activeEncoder, records.store], getComparisonInputs, startComparison),
       observeValue([activeEncoder, store], listStreamingDestinations, rows =>
         rows.forEach(row => destinations.markKeyUsed(row).catch(ignoreError)),

@@ -2,11 +2,15 @@ import {createStore} from 'zustand/vanilla';
 import type {ErrorCode} from '../../../types/errors';
 import type {Destination, Switcher} from '../../../types/records';
 import type {ReadonlyStore} from '../../../types/store';
+import type {StreamSettings} from '../../../types/switcher';
 import {getErrorCode} from '../../Helpers/appError';
 import {throwIfAborted} from '../../Helpers/timing';
 import type {CoreServices} from '../coreServices';
 import {sendConfirmedCommand} from '../devices/confirmedCommand';
 import type {DeviceServices} from '../devices/deviceServices';
+import type {PlatformServices} from '../platforms/platformServices';
+import type {BroadcastEndingService} from './broadcastEnding';
+import type {BroadcastQuestion, BroadcastSteps} from './broadcastSteps';
 import type {DestinationService} from './destinations';
 import {requireEncoder, startEncoder, waitUntilStreaming} from './encoderSteps';
 
@@ -15,7 +19,8 @@ export type GoLiveQuestion =
   | {type: 'chooseDestination'}
   | {type: 'captureKey'; destination: Destination}
   | {type: 'reuseKey'; destination: Destination}
-  | {type: 'confirmDevice'; destination: Destination; switcher: Switcher};
+  | {type: 'confirmDevice'; destination: Destination; switcher: Switcher}
+  | BroadcastQuestion;
 
 export type GoLiveConsent = GoLiveQuestion['type'];
 
@@ -32,9 +37,10 @@ export interface StreamControlService {
   /**
    * Resolves with an open question, having changed nothing on the device, or with `null` when the
    * attempt has ended. `consents` lists the questions that the user has answered with yes.
+   * `destinationId` becomes the active destination first.
    */
-  startStream(consents?: GoLiveConsent[]): Promise<GoLiveQuestion | null>;
-  /** Also cancels a start in progress. */
+  startStream(consents?: GoLiveConsent[], destinationId?: string): Promise<GoLiveQuestion | null>;
+  /** Cancels a start in progress, stops the encoder, then ends its YouTube broadcast. */
   stopStream(): Promise<void>;
   dismissError(): void;
 }
@@ -44,8 +50,14 @@ export function createStreamControlService(
     lifecycle,
     activeEncoder,
     switchers,
-  }: Pick<CoreServices & DeviceServices, 'lifecycle' | 'activeEncoder' | 'switchers'>,
+    platformKeys,
+  }: Pick<
+    CoreServices & DeviceServices & PlatformServices,
+    'lifecycle' | 'activeEncoder' | 'switchers' | 'platformKeys'
+  >,
   destinations: DestinationService,
+  broadcastSteps: BroadcastSteps,
+  broadcastEnding: BroadcastEndingService,
 ): StreamControlService {
   const store = createStore<StreamControlState>(() => ({operation: null, errorCode: null}));
   let controller = new AbortController();
@@ -72,6 +84,13 @@ export function createStreamControlService(
     }
   }
 
+  async function fetchStreamSettings(
+    destination: Destination,
+    signal: AbortSignal,
+  ): Promise<StreamSettings> {
+    return destinations.readStreamSettings(await platformKeys.refreshKey(destination, signal));
+  }
+
   async function runStartSteps(
     consents: GoLiveConsent[],
     signal: AbortSignal,
@@ -92,13 +111,23 @@ export function createStreamControlService(
     ) {
       return {type: 'reuseKey', destination};
     }
+    const broadcastQuestion = broadcastSteps.getQuestion(destination);
+    if (broadcastQuestion && !consents.includes(broadcastQuestion.type)) {
+      return broadcastQuestion;
+    }
     if (!switcher.isConfirmed && !consents.includes('confirmDevice')) {
       return {type: 'confirmDevice', destination, switcher};
     }
 
+    broadcastEnding.cancelEnding();
     await switchers.confirmSwitcher(switcher.id);
-    await startEncoder(encoder, await destinations.readStreamSettings(destination), signal);
+    const settings = await fetchStreamSettings(destination, signal);
+    const broadcast = await broadcastSteps.prepareBroadcast(destination, signal);
+    await startEncoder(encoder, settings, signal);
     await waitUntilStreaming(activeEncoder, switcher.id, signal);
+    if (broadcast) {
+      await broadcastSteps.startBroadcast(broadcast, signal);
+    }
     return null;
   }
 
@@ -111,21 +140,28 @@ export function createStreamControlService(
     store,
     async sendDestination(destination, signal) {
       const {switcher, connection} = requireEncoder(activeEncoder.getState());
-      const settings = await destinations.readStreamSettings(destination);
+      const settings = await fetchStreamSettings(destination, signal);
       await switchers.confirmSwitcher(switcher.id);
       throwIfAborted(signal);
       await connection.sendStreamSettings(settings);
       await destinations.selectDestination(destination.id);
     },
-    startStream: async (consents = []) =>
+    startStream: async (consents = [], destinationId) =>
       store.getState().operation
         ? null
-        : runOperation('starting', signal => runStartSteps(consents, signal)),
-    async stopStream() {
-      await runOperation('stopping', () =>
-        sendConfirmedCommand(activeEncoder.getState().connection, {type: 'stopStreaming'}),
-      );
-    },
+        : runOperation('starting', async signal => {
+            if (destinationId) {
+              await destinations.selectDestination(destinationId);
+              throwIfAborted(signal);
+            }
+            return runStartSteps(consents, signal);
+          }),
+    stopStream: () =>
+      broadcastEnding.endEncoderBroadcast(
+        runOperation('stopping', () =>
+          sendConfirmedCommand(activeEncoder.getState().connection, {type: 'stopStreaming'}),
+        ),
+      ),
     dismissError: () => store.setState({errorCode: null}),
   };
 }

@@ -1,0 +1,41 @@
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+import {useActiveEncoder, useRecords, useServices} from '../../App/servicesContext';
+import ErrorNotice from '../../Controls/ErrorNotice';
+import Notice from '../../Controls/Notice';
+import {useBroadcastStatuses} from './useBroadcastStatus';
+
+/** The progress and the failure of the YouTube half of Stop. */
+const BroadcastEndNotice = () => {
+  const {t} = useTranslation();
+  const {store, endBroadcast, cancelEnding} = useServices().broadcastEnding;
+  const {isEnding, errorCode} = useStore(store);
+  const encoderState = useActiveEncoder(({snapshot}) => snapshot.stream?.state);
+  const heldBroadcast = useBroadcastStatuses().find(({isKeyHeld}) => isKeyHeld)?.broadcast;
+  // A broadcast that receives video again ends through Stop, which asks first.
+  const streamingBroadcast = encoderState === 'streaming' ? heldBroadcast : null;
+  const broadcast = useRecords(({broadcasts}) =>
+    broadcasts.find(row => row.isEndPending && row.id !== streamingBroadcast?.id),
+  );
+
+  if (!broadcast) {
+    return errorCode === 'broadcastLookupFailed' ? (
+      <ErrorNotice errorCode={errorCode} onDismiss={cancelEnding} />
+    ) : null;
+  }
+  if (isEnding) {
+    const actions = [{label: t('common.cancel'), onPress: cancelEnding}];
+    return <Notice tone="info" isBusy title={t('broadcast.ending')} actions={actions} />;
+  }
+  const hasStopped = encoderState === 'idle' || encoderState === 'stopping';
+  return (
+    <Notice
+      tone="warning"
+      title={t(hasStopped ? 'broadcast.stoppedButOpen' : 'broadcast.stillOpen')}
+      message={errorCode ? t(`errors.${errorCode}`) : broadcast.title}
+      actions={[{label: t('common.retry'), onPress: () => endBroadcast(broadcast)}]}
+    />
+  );
+};
+
+export default BroadcastEndNotice;

@@ -1,0 +1,97 @@
+import {createStore} from 'zustand/vanilla';
+import type {ErrorCode} from '../../../types/errors';
+import type {Broadcast} from '../../../types/platforms';
+import type {ReadonlyStore} from '../../../types/store';
+import {AppError, getErrorCode} from '../../Helpers/appError';
+import {waitForState} from '../../Helpers/timing';
+import type {CoreServices} from '../coreServices';
+import type {DeviceServices} from '../devices/deviceServices';
+import type {PlatformServices} from '../platforms/platformServices';
+import {createKeyMatcher, listBroadcastStatuses, needsBroadcastLookup} from './broadcastStatus';
+import type {EncoderMonitorState} from './encoderMonitor';
+
+interface BroadcastEndingState {
+  isEnding: boolean;
+  /** The failure of the last attempt. */
+  errorCode: ErrorCode | null;
+}
+
+/** The YouTube half of Stop. A failed attempt is repeated only on request, since the show may have resumed. */
+export interface BroadcastEndingService {
+  store: ReadonlyStore<BroadcastEndingState>;
+  /** Once `encoderStop` resolves, ends the live broadcast whose key the encoder holds. */
+  endEncoderBroadcast(encoderStop: Promise<unknown>): Promise<void>;
+  endBroadcast(broadcast: Broadcast): Promise<void>;
+  /** Also clears `errorCode`. */
+  cancelEnding(): void;
+}
+
+export function createBroadcastEndingService(
+  {
+    records,
+    lifecycle,
+    activeEncoder,
+    broadcasts,
+  }: Pick<
+    CoreServices & DeviceServices & PlatformServices,
+    'records' | 'lifecycle' | 'activeEncoder' | 'broadcasts'
+  >,
+  encoderMonitor: ReadonlyStore<EncoderMonitorState>,
+): BroadcastEndingService {
+  const store = createStore<BroadcastEndingState>(() => ({isEnding: false, errorCode: null}));
+  let controller = new AbortController();
+
+  function cancelEnding(): void {
+    controller.abort();
+    store.setState(store.getInitialState());
+  }
+
+  async function runEnding(runSteps: (signal: AbortSignal) => Promise<void>): Promise<void> {
+    controller.abort();
+    controller = new AbortController();
+    const {signal} = controller;
+    store.setState({isEnding: true, errorCode: null});
+    const errorCode = await runSteps(signal).then(() => null, getErrorCode);
+    if (!signal.aborted) {
+      store.setState({isEnding: false, errorCode});
+    }
+  }
+
+  async function runStopSteps(encoderStop: Promise<unknown>, signal: AbortSignal): Promise<void> {
+    const isEncoderKey = createKeyMatcher(activeEncoder.getState());
+    const monitorState = await waitForState(
+      encoderMonitor,
+      state => !!state.heldDestinationIds,
+      signal,
+    );
+    const statuses = listBroadcastStatuses(records.store.getState(), monitorState);
+    await encoderStop;
+    for (const status of statuses) {
+      if (status.isKeyHeld && status.broadcast) {
+        await broadcasts.completeBroadcast(status.broadcast, signal);
+      }
+      if (isEncoderKey && needsBroadcastLookup(status)) {
+        const adopted = await broadcasts
+          .adoptLiveBroadcast(status.account.id, isEncoderKey, signal)
+          .catch(error => {
+            throw new AppError(
+              'broadcastLookupFailed',
+              `lookup failed with code ${getErrorCode(error)}`,
+            );
+          });
+        if (adopted) {
+          await broadcasts.completeBroadcast(adopted, signal);
+        }
+      }
+    }
+  }
+
+  lifecycle.registerTask(() => cancelEnding);
+
+  return {
+    store,
+    endEncoderBroadcast: encoderStop => runEnding(signal => runStopSteps(encoderStop, signal)),
+    endBroadcast: broadcast => runEnding(signal => broadcasts.completeBroadcast(broadcast, signal)),
+    cancelEnding,
+  };
+}
