@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#0F2257</color>
+</resources>
