@@ -1,3 +1,4 @@
+/* eslint-disable @react-native/no-deep-imports -- React Native exposes these only as globals. */
 /** Replaces Node's web globals with the ones that React Native installs on a phone. */
 const {AbortController, AbortSignal} = require('abort-controller/dist/abort-controller');
 
