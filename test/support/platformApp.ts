@@ -1,4 +1,9 @@
 import {SECRETS_FILE_NAME} from '../../dev/phone/nodeStorage';
+import {waitForState} from '../../lib/Helpers/timing';
+import {
+  getBroadcastMismatch,
+  listBroadcastStatuses,
+} from '../../lib/Services/stream/broadcastStatus';
 import {submitConsent} from './authBrowser';
 import {createFakePlatformApi} from './fakePlatformApi';
 import {createTestApp, createTestEnvironment} from './testApp';
@@ -45,6 +50,7 @@ export async function startPlatformApp({hasWifi = false, ...options} = {}) {
     api,
     youtube: platforms.youtube,
     twitch: platforms.twitch,
+    atem: environment.simulation.switchers.atem,
     getRecords,
     getSecrets: () => Object.values(JSON.parse(files.get(SECRETS_FILE_NAME)?.toString() ?? '{}')),
     getDestinationKey: () => services.records.getSecret(getRecords().destinations[0].keyRef),
@@ -67,6 +73,26 @@ export async function startPlatformApp({hasWifi = false, ...options} = {}) {
     chooseBroadcast: ({id}) => services.broadcasts.chooseBroadcast(getYouTubeAccountId(), id),
     listBroadcasts: (signal = undefined) =>
       services.broadcasts.listChannelBroadcasts(getYouTubeAccountId(), signal),
+    getRemoteStatuses: () =>
+      platforms.youtube.getBroadcasts().map(({lifeCycleStatus}) => lifeCycleStatus),
+    getMismatch: () =>
+      getBroadcastMismatch(
+        listBroadcastStatuses(getRecords(), services.encoderMonitor.getState())[0],
+        services.activeEncoder.getState().snapshot.stream?.state ?? null,
+      ),
+    getStreamErrorCode: () => services.streamControl.store.getState().errorCode,
+    sendKey: () =>
+      runUntilSettled(
+        services.streamControl.sendDestination(
+          getRecords().destinations[0],
+          new AbortController().signal,
+        ),
+      ),
+    goLive: (consents = []) => runUntilSettled(services.streamControl.startStream(consents)),
+    stopStream: () =>
+      runUntilSettled(services.streamControl.stopStream()).then(() =>
+        jest.advanceTimersByTimeAsync(500),
+      ),
     restartApp() {
       services.lifecycle.stopApp();
       return startPlatformApp({...options, hasWifi, environment, files, api});
@@ -77,4 +103,13 @@ export async function startPlatformApp({hasWifi = false, ...options} = {}) {
 export async function startConnectedApp(platform, options = {}) {
   const app = await startPlatformApp(options);
   return {...app, ...(await app.connectAccount(platform))};
+}
+
+/** A connected app whose encoder is the simulated ATEM, which it finds by itself. */
+export async function startStreamingApp(platform, options = {}) {
+  const app = await startConnectedApp(platform, {...options, hasWifi: true});
+  const {activeEncoder, switchers} = app.services;
+  await runUntilSettled(waitForState(activeEncoder, ({snapshot}) => snapshot.stream !== null));
+  await switchers.confirmSwitcher(activeEncoder.getState().switcher.id);
+  return app;
 }

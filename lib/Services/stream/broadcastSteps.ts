@@ -73,10 +73,14 @@ export function createBroadcastSteps({
 
     async prepareBroadcast({accountId}, signal) {
       const state = records.store.getState();
-      if (findRow(state.accounts, accountId)?.platform !== 'youtube') {
+      const account = findRow(state.accounts, accountId);
+      if (account?.platform !== 'youtube') {
         return null;
       }
       const broadcast = findOpenBroadcast(state.broadcasts, accountId);
+      if (account.status === 'needsReauth' && broadcast?.state !== 'live') {
+        throw new AppError('needsReauth', `account ${accountId} has status needsReauth`);
+      }
       if (!broadcast?.remoteStreamId) {
         throw new AppError(
           broadcast ? 'platformUnavailable' : 'broadcastClosed',

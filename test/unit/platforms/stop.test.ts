@@ -1,0 +1,203 @@
+import {delayResponse, FAULTS, ROUTES} from '../../support/fakePlatformApi';
+import {installFakeTimers, runUntilSettled, startStreamingApp} from '../../support/platformApp';
+
+installFakeTimers();
+
+let app;
+beforeEach(async () => {
+  app = await startStreamingApp('youtube');
+});
+
+const getEndErrorCode = ({services}) => services.broadcastEnding.store.getState().errorCode;
+
+const startSecondApp = () =>
+  startStreamingApp('youtube', {
+    environment: app.environment,
+    api: app.api,
+    localAddress: '192.0.2.201',
+  });
+
+async function startShow() {
+  await app.createBroadcast();
+  await app.goLive();
+}
+
+async function startStudioShow() {
+  await app.chooseBroadcast(app.youtube.scheduleStudioBroadcast('This hall', new Date()));
+  await app.goLive();
+}
+
+function addOtherEncodersBroadcast() {
+  return Object.assign(app.youtube.scheduleStudioBroadcast('Other hall', new Date()), {
+    lifeCycleStatus: 'live',
+  });
+}
+
+async function stopWithoutQuota() {
+  await startShow();
+  app.youtube.conditions.isQuotaExceeded = true;
+  await app.stopStream();
+  app.youtube.conditions.isQuotaExceeded = false;
+}
+
+it('stops the encoder at once, retries a refresh that returns 503, and completes', async () => {
+  await startShow();
+  app.youtube.issuer.expireAccessTokens();
+  app.api.injectFault(ROUTES.googleToken, FAULTS.unavailable, 1);
+
+  const stopping = app.services.streamControl.stopStream();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(app.atem.getState().streamState).toBe('stopping');
+  expect(app.getRemoteStatuses()).toEqual(['live']);
+
+  await runUntilSettled(stopping);
+  expect(app.getRemoteStatuses()).toEqual(['complete']);
+  expect(app.getRecords().broadcasts).toMatchObject([{state: 'complete', isEndPending: false}]);
+});
+
+it('reports quotaExceeded, keeps the account, and offers the retry after a restart', async () => {
+  await stopWithoutQuota();
+  expect(app.atem.getState().streamState).toBe('idle');
+  expect(getEndErrorCode(app)).toBe('quotaExceeded');
+
+  app = await app.restartApp();
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(app.getRecords()).toMatchObject({
+    accounts: [{status: 'connected'}],
+    broadcasts: [{state: 'live', isEndPending: true}],
+  });
+  expect(app.getRemoteStatuses()).toEqual(['live']);
+
+  await app.services.broadcastEnding.endBroadcast(app.getRecords().broadcasts[0]);
+  expect(app.getRemoteStatuses()).toEqual(['complete']);
+});
+
+it('ends a broadcast that is still open before the next one gets video on its stream', async () => {
+  await stopWithoutQuota();
+
+  await startShow();
+
+  expect(app.getRemoteStatuses()).toEqual(['complete', 'live']);
+});
+
+it('does not end a broadcast that was resumed while its end was being retried', async () => {
+  await startShow();
+  app.api.injectFault(ROUTES.listBroadcasts, FAULTS.timeout, 1);
+  app.services.streamControl.stopStream();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  await app.goLive();
+  await jest.advanceTimersByTimeAsync(20000);
+
+  expect(app.getRemoteStatuses()).toEqual(['live']);
+  expect(app.getRecords().broadcasts).toMatchObject([{isEndPending: false}]);
+});
+
+it('ends the broadcast and reports the encoder when its link is lost', async () => {
+  await startShow();
+  app.atem.setPlugged(false);
+  await jest.advanceTimersByTimeAsync(3000);
+
+  await app.stopStream();
+
+  expect(app.getStreamErrorCode()).toBe('deviceNotConnected');
+  expect(app.getRemoteStatuses()).toEqual(['complete']);
+});
+
+it.each([
+  ['waits for video', {activationDelayMs: 8000}, 'ready'],
+  ['is in transition', {transitionDelayMs: 8000}, 'complete'],
+])('leaves nothing live after Stop while the broadcast %s', async (_name, conditions, state) => {
+  await app.createBroadcast();
+  Object.assign(app.youtube.conditions, conditions);
+  app.services.streamControl.startStream();
+  await jest.advanceTimersByTimeAsync(3000);
+
+  await app.stopStream();
+  await jest.advanceTimersByTimeAsync(10000);
+
+  expect(app.getRemoteStatuses()).toEqual([state]);
+  expect(app.getRecords().broadcasts).toMatchObject([{state, isEndPending: false}]);
+});
+
+describe('a broadcast with another key than the device’s', () => {
+  it('stays live although it is the current one', async () => {
+    await app.chooseBroadcast(addOtherEncodersBroadcast());
+    const {serverUrl, maskedKey} = app.getRecords().destinations[0];
+    app.atem.configureDevice({serverUrl, streamKey: `other-${maskedKey.slice(-4)}`});
+    app.atem.pressOnAir();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    await app.stopStream();
+
+    expect(app.atem.getState().streamState).toBe('idle');
+    expect(app.getRemoteStatuses()).toEqual(['live']);
+  });
+
+  it('stays live after YouTube Studio has bound it to another stream', async () => {
+    await startShow();
+    app.youtube.getBroadcasts()[0].boundStreamId = app.youtube.addStream('Other hall').id;
+
+    await app.stopStream();
+
+    expect(app.getRemoteStatuses()).toEqual(['live']);
+  });
+
+  it('stays live when its key reaches the device during a slow Stop', async () => {
+    addOtherEncodersBroadcast();
+    await app.sendKey();
+    app.atem.pressOnAir();
+    await jest.advanceTimersByTimeAsync(1000);
+    app.api.injectFault(ROUTES.listBroadcasts, delayResponse(10000), 1);
+    setTimeout(() => app.atem.configureDevice({streamKey: app.youtube.streams[1].streamKey}), 1000);
+
+    await app.stopStream();
+
+    expect(app.getRemoteStatuses()).toEqual(['live']);
+  });
+});
+
+describe('a second phone', () => {
+  it('shows the live broadcast whose key the device holds, and ends it', async () => {
+    await startStudioShow();
+    addOtherEncodersBroadcast();
+
+    const secondApp = await startSecondApp();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(secondApp.getRecords().broadcasts).toMatchObject([{title: 'This hall', state: 'live'}]);
+    expect(secondApp.getMismatch()).toBeNull();
+
+    await secondApp.stopStream();
+    await jest.advanceTimersByTimeAsync(3000);
+    expect(app.getRemoteStatuses()).toEqual(['complete', 'live']);
+    expect(app.getRecords().broadcasts).toMatchObject([{state: 'complete'}]);
+  });
+
+  it('follows a show that the first phone starts later', async () => {
+    const secondApp = await startSecondApp();
+
+    await startStudioShow();
+    await jest.advanceTimersByTimeAsync(10000);
+
+    expect(secondApp.getRecords().broadcasts).toMatchObject([{title: 'This hall', state: 'live'}]);
+  });
+
+  it.each([
+    [false, 'complete', null],
+    [true, 'live', 'broadcastLookupFailed'],
+  ])(
+    'looks up an unknown broadcast at Stop (quota exceeded: %s)',
+    async (isQuotaExceeded, status, errorCode) => {
+      const secondApp = await startSecondApp();
+      secondApp.phone.store.setState({hasInternet: false});
+      await startStudioShow();
+      app.youtube.conditions.isQuotaExceeded = isQuotaExceeded;
+      secondApp.phone.store.setState({hasInternet: true});
+
+      await secondApp.stopStream();
+
+      expect(app.getRemoteStatuses()).toEqual([status]);
+      expect(getEndErrorCode(secondApp)).toBe(errorCode);
+    },
+  );
+});
