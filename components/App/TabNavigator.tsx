@@ -7,8 +7,9 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {SIZES} from '../../styles/metrics';
+import {SIZES, SPACING} from '../../styles/metrics';
 import AppText from '../Controls/AppText';
 import Icon from '../Controls/Icon';
 import HomeScreen from '../Screens/Home/HomeScreen';
@@ -39,7 +40,7 @@ function getTabOptions(name: keyof TabParams, bottomInset: number): BottomTabNav
       <Icon icon={TAB_ICONS[name]} color={focused ? 'accent' : 'outline'} size={22} />
     ),
     tabBarLabel: ({focused, children}) => (
-      <AppText variant="tab" color={focused ? 'accent' : 'textMuted'} numberOfLines={1}>
+      <AppText variant="tab" color={focused ? 'accent' : 'textMuted'} style={styles.label}>
         {children}
       </AppText>
     ),
@@ -68,5 +69,10 @@ const TabNavigator = () => {
     </Tab.Navigator>
   );
 };
+
+const styles = StyleSheet.create({
+  // Reaches into the tab's padding, which "Einstellungen" needs at 320 dp.
+  label: {alignSelf: 'stretch', marginHorizontal: -SPACING.md, textAlign: 'center'},
+});
 
 export default TabNavigator;

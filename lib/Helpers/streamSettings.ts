@@ -8,6 +8,7 @@ import {hasUnprintableCharacter, trimInput} from './textInput';
 export const MAX_FIELD_BYTES = 512;
 
 const VISIBLE_KEY_LENGTH = 4;
+const MASK_CHARACTERS = /[•●]|\*{4}/;
 const RTMP_SCHEME = /^rtmps?:\/\//i;
 
 function checkFieldSize(fieldName: 'serverUrl' | 'streamKey', value: string): void {
@@ -35,8 +36,13 @@ export function parseServerUrl(text: string): string {
   if (hasSeparator(serverUrl)) {
     throw new AppError('serverUrlCharacters', 'serverUrl has a space or unprintable character');
   }
-  if (!URL.parse(serverUrl)?.hostname) {
+  const url = URL.parse(serverUrl);
+  if (!url?.hostname) {
     throw new AppError('serverUrlHost', 'serverUrl has no valid host and port');
+  }
+  // The URL is stored in the database, where no password may go.
+  if (url.password) {
+    throw new AppError('serverUrlCredentials', 'serverUrl holds a password');
   }
   return serverUrl;
 }
@@ -53,6 +59,9 @@ export function parseStreamKey(text: string): string {
   }
   if (RTMP_SCHEME.test(streamKey)) {
     throw new AppError('streamKeyIsUrl', 'streamKey starts with rtmp:// or rtmps://');
+  }
+  if (MASK_CHARACTERS.test(streamKey)) {
+    throw new AppError('streamKeyMasked', 'streamKey contains mask characters');
   }
   return streamKey;
 }

@@ -1,15 +1,10 @@
-import {faTwitch} from '@fortawesome/free-brands-svg-icons/faTwitch';
-import {faYoutube} from '@fortawesome/free-brands-svg-icons/faYoutube';
 import {faServer} from '@fortawesome/free-solid-svg-icons/faServer';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import Button from '../../Controls/Button';
-
-const CHOICES = [
-  {name: 'youtube', icon: faYoutube},
-  {name: 'twitch', icon: faTwitch},
-  {name: 'custom', icon: faServer},
-] as const;
+import InternetNotice from '../../Modals/ConnectPlatform/InternetNotice';
+import {PLATFORM_ICONS} from '../../Modals/ConnectPlatform/platformIcons';
+import {useHasInternet} from '../../Modals/ConnectPlatform/useHasInternet';
 
 interface AddDestinationButtonsProps {
   onChosen?(): void;
@@ -18,21 +13,32 @@ interface AddDestinationButtonsProps {
 const AddDestinationButtons = ({onChosen}: AddDestinationButtonsProps) => {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
-  return CHOICES.map(({name, icon}) => (
-    <Button
-      key={name}
-      icon={icon}
-      label={t(`destinations.addChoices.${name}`)}
-      onPress={() => {
-        onChosen?.();
-        if (name === 'custom') {
+  const hasInternet = useHasInternet();
+  return (
+    <>
+      <InternetNotice />
+      {(['youtube', 'twitch'] as const).map(platform => (
+        <Button
+          key={platform}
+          icon={PLATFORM_ICONS[platform]}
+          label={t('platforms.connect', {platform: t(`platforms.names.${platform}`)})}
+          disabled={!hasInternet}
+          onPress={() => {
+            onChosen?.();
+            navigate('ConnectPlatform', {platform});
+          }}
+        />
+      ))}
+      <Button
+        icon={faServer}
+        label={t('destinations.addChoices.custom')}
+        onPress={() => {
+          onChosen?.();
           navigate('DestinationForm', {});
-        } else {
-          navigate('ConnectPlatform', {platform: name});
-        }
-      }}
-    />
-  ));
+        }}
+      />
+    </>
+  );
 };
 
 export default AddDestinationButtons;

@@ -6,7 +6,7 @@
 export const CAPTURE_SCRIPT = String.raw`(function () {
   var SCAN_INTERVAL_MS = 500;
   var MAX_VALUE_LENGTH = 1200;
-  var MAX_LABEL_LENGTH = 60;
+  var MAX_LABEL_WORD_COUNT = 4;
   var MAX_LABEL_DISTANCE = 3;
   var SERVER_URL = /rtmps?:\/\/[a-z0-9][^\s"'<>]*/i;
   var KEY_LABEL = /stream(ing)?[\s_-]*(key|schl(ü|ue)ssel)/i;
@@ -54,7 +54,7 @@ export const CAPTURE_SCRIPT = String.raw`(function () {
       if (item.description !== null || SERVER_URL.test(item.value)) {
         return '';
       }
-      if (item.value.length <= MAX_LABEL_LENGTH && pattern.test(item.value)) {
+      if (pattern.test(item.value) && item.value.split(' ').length <= MAX_LABEL_WORD_COUNT) {
         return /:\s*\S/.test(item.value) ? '' : item.value;
       }
       if (MASK.test(item.value) || isKeyLikeText(item.value)) {
