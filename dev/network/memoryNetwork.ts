@@ -1,5 +1,5 @@
 import {AppError} from '../../lib/Helpers/appError';
-import {waitForPromise, waitForState} from '../../lib/Helpers/timing';
+import {throwIfAborted, waitForPromise, waitForState} from '../../lib/Helpers/timing';
 import type {
   Endpoint,
   LightTransport,
@@ -74,11 +74,13 @@ export function createMemoryNetwork(): MemoryNetwork {
     try {
       const link = hostMount?.link ?? createNetworkLink({isPlugged: false});
       await waitForState(link, state => state.isPlugged, signal);
+      throwIfAborted(signal);
       const handler = mount?.handlers[handlerName];
       if (!handler) {
         throw new AppError('connectionRefused', `${getEndpointKey(target)} has no ${handlerName}`);
       }
-      return await waitForPromise(Promise.resolve(runHandler(handler)), signal);
+      const result = runHandler(handler);
+      return result instanceof Promise ? await waitForPromise(result, signal) : result;
     } finally {
       tcpSocketCount--;
     }

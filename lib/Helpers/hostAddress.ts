@@ -1,3 +1,4 @@
+import type {Endpoint} from '../../types/transport';
 import {AppError} from './appError';
 import {trimInput} from './textInput';
 
@@ -15,6 +16,10 @@ const ADDRESS_PARTS = /^(?:[a-z]+:\/\/)?([^/:?#]*)(?::([^/?#]*))?(?:[/?#].*)?$/;
 const NUMERIC_HOST = /^[\d.,\s]+$/;
 /** The last label starts with a letter; URL parsers read any other as part of an IPv4 address. */
 const HOST_NAME = /^(?:[a-z0-9][a-z0-9-]{0,62}\.)*[a-z][a-z0-9-]{0,62}\.?$/;
+
+export function isSameEndpoint(first: Endpoint, second: Endpoint): boolean {
+  return first.host === second.host && first.port === second.port;
+}
 
 export function parsePort(text: string): number {
   const digits = trimInput(text).normalize('NFKC');

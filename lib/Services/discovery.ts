@@ -6,6 +6,7 @@ import {
   type MdnsServiceType,
 } from '../../types/adapters/network';
 import type {ReadonlyStore, Unsubscribe} from '../../types/store';
+import {isSameEndpoint} from '../Helpers/hostAddress';
 import {removeRow, upsertRow} from '../Helpers/rows';
 import {combineUnsubscribes} from '../Helpers/subscriptions';
 import type {LifecycleService} from './lifecycle';
@@ -48,8 +49,16 @@ export function createDiscoveryService({
       onResolved(service) {
         const id = `${service.instanceName}.${serviceType}`;
         const uniqueId = service.txt[ID_KEY_BY_SERVICE_TYPE[serviceType]] || id;
+        // A device that loses power sends no goodbye, and its address can be reassigned.
+        const isOutdated = (entry: Announcement): boolean =>
+          entry.id !== id &&
+          entry.serviceType === serviceType &&
+          (entry.uniqueId === uniqueId || isSameEndpoint(entry, service));
         store.setState(({announcements}) => ({
-          announcements: upsertRow(announcements, {...service, id, uniqueId}),
+          announcements: upsertRow(
+            announcements.filter(entry => !isOutdated(entry)),
+            {...service, id, uniqueId},
+          ),
         }));
       },
       onRemoved: instanceName =>

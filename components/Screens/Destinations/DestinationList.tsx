@@ -39,7 +39,7 @@ const DestinationList = ({runAction, onDelete}: DestinationListProps) => {
       onDelete,
       onMove,
       onSelect: ({id}) => runAction(() => destinations.selectDestination(id)),
-      onGestureStart: ({id}) => setDraggedId(id),
+      onDragStart: ({id}) => setDraggedId(id),
       onHeight: ({id}, height) => heightById.set(id, height),
       onDrop(destination, offsetY) {
         const ids = sortDestinations(records.store.getState().destinations).map(({id}) => id);

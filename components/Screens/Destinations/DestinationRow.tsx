@@ -19,7 +19,7 @@ export interface DestinationRowHandlers {
   onSelect(destination: Destination): void;
   onDelete(destination: Destination): void;
   onMove(destination: Destination, targetIndex: number): Promise<void>;
-  onGestureStart(destination: Destination): void;
+  onDragStart(destination: Destination): void;
   onDrop(destination: Destination, offsetY: number): Promise<void>;
   onHeight(destination: Destination, height: number): void;
 }
@@ -36,29 +36,32 @@ const DestinationRow = ({destination, index, isLast, isActive, handlers}: Destin
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
+  const summary = useDestinationSummary(destination);
   const actionProps = {variant: 'secondary', style: styles.action} as const;
   return (
     <View
       style={styles.item}
       onLayout={event => handlers.onHeight(destination, event.nativeEvent.layout.height)}>
       <GestureRow
-        onGestureStart={() => handlers.onGestureStart(destination)}
+        onDragStart={() => handlers.onDragStart(destination)}
         onSwipe={() => handlers.onDelete(destination)}
         onDrop={offsetY => handlers.onDrop(destination, offsetY)}>
-        <Row
-          title={destination.label}
-          subtitle={useDestinationSummary(destination)}
-          isSelected={isActive}
-          onPress={() => handlers.onSelect(destination)}
-          trailing={
-            <IconButton
-              icon={faEllipsisVertical}
-              label={t('destinations.actions', {name: destination.label})}
-              aria-expanded={isExpanded}
-              onPress={() => setIsExpanded(!isExpanded)}
-            />
-          }
-        />
+        {isSwiping => (
+          <Row
+            title={destination.label}
+            subtitle={summary}
+            isSelected={isActive}
+            onPress={() => !isSwiping && handlers.onSelect(destination)}
+            trailing={
+              <IconButton
+                icon={faEllipsisVertical}
+                label={t('destinations.actions', {name: destination.label})}
+                aria-expanded={isExpanded}
+                onPress={() => setIsExpanded(!isExpanded)}
+              />
+            }
+          />
+        )}
       </GestureRow>
       {isExpanded && (
         <View style={styles.actions}>

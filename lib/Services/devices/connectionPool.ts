@@ -3,12 +3,13 @@ import type {Switcher} from '../../../types/records';
 import type {ReadonlyStore, Unsubscribe} from '../../../types/store';
 import type {ConnectionState, SwitcherConnection} from '../../../types/switcher';
 import type {SwitcherTransport} from '../../../types/transport';
+import {isSameEndpoint} from '../../Helpers/hostAddress';
 import {findRow, removeRow, upsertRow} from '../../Helpers/rows';
 import {combineUnsubscribes, observeValue} from '../../Helpers/subscriptions';
 import type {CoreServices} from '../coreServices';
 import {createSwitcherConnection} from '../switcherConnection';
 import {getDevicesByRole} from './deviceRoles';
-import {isAddressTaken, isSameEndpoint, listDiscoveredSwitchers} from './discoveredSwitchers';
+import {isAddressTaken, listDiscoveredSwitchers} from './discoveredSwitchers';
 
 export interface PoolEntry extends Pick<Switcher, 'id' | 'protocol' | 'host' | 'port'> {
   connection: SwitcherConnection;

@@ -1,6 +1,7 @@
 import type {MdnsServiceType} from '../../../types/adapters/network';
 import type {Switcher} from '../../../types/records';
 import type {Endpoint} from '../../../types/transport';
+import {isSameEndpoint} from '../../Helpers/hostAddress';
 import {MAX_NAME_LENGTH} from '../../Helpers/textInput';
 import type {Announcement} from '../discovery';
 
@@ -14,10 +15,6 @@ export interface DiscoveredSwitcher extends Endpoint {
    * so the type is the namespace. One without a TXT id is known only by its name.
    */
   uniqueIds: string[];
-}
-
-export function isSameEndpoint(first: Endpoint, second: Endpoint): boolean {
-  return first.host === second.host && first.port === second.port;
 }
 
 function getNamespace(uniqueId: string): string {

@@ -5,7 +5,7 @@ import type {ReadonlyStore} from '../../../types/store';
 import type {SwitcherProtocol} from '../../../types/switcher';
 import type {SwitcherTransport} from '../../../types/transport';
 import {AppError} from '../../Helpers/appError';
-import {parseHostAddress, type HostAddress} from '../../Helpers/hostAddress';
+import {isSameEndpoint, parseHostAddress, type HostAddress} from '../../Helpers/hostAddress';
 import {findRow, patchRow, removeRow, upsertRow} from '../../Helpers/rows';
 import {isEncoderRunning} from '../../Helpers/switcherSnapshot';
 import {createFieldSchema, parseName, trimInput} from '../../Helpers/textInput';
@@ -13,7 +13,7 @@ import {throwIfAborted} from '../../Helpers/timing';
 import type {CoreServices} from '../coreServices';
 import {DEFAULT_PORT_BY_PROTOCOL, detectSwitcher} from '../detectSwitcher';
 import type {ActiveDevice} from './activeDevice';
-import {isSameEndpoint, type DiscoveredSwitcher} from './discoveredSwitchers';
+import type {DiscoveredSwitcher} from './discoveredSwitchers';
 
 const PRODUCT_LINE_BY_PROTOCOL = {atem: 'ATEM', webPresenter: 'Web Presenter'};
 

@@ -1,6 +1,7 @@
 import type {Switcher} from '../../../types/records';
 import type {Unsubscribe} from '../../../types/store';
 import {ignoreError} from '../../Helpers/appError';
+import {isSameEndpoint} from '../../Helpers/hostAddress';
 import {findRow, patchRow} from '../../Helpers/rows';
 import {observeValue} from '../../Helpers/subscriptions';
 import type {CoreServices} from '../coreServices';
@@ -8,7 +9,6 @@ import type {ConnectionPool} from './connectionPool';
 import {
   findDiscoveredSwitcher,
   isNameOnly,
-  isSameEndpoint,
   listDiscoveredSwitchers,
   type DiscoveredSwitcher,
 } from './discoveredSwitchers';
