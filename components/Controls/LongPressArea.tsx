@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {getGestureAccessibilityProps} from './gestureAccessibility';
@@ -27,23 +27,32 @@ const LongPressArea = ({
   onLongPress,
 }: LongPressAreaProps) => {
   const {gesture, press} = useLongPress(onLongPress);
+  const [origin, setOrigin] = useState({x: 0, y: 0});
+  // The ring is a sibling, so that it can cover neighbouring areas. Raising the area's own `zIndex`
+  // would remount its native view and cancel the touch.
   return (
-    <View collapsable={false} style={[style, press && styles.pressedArea]}>
-      <GestureDetector gesture={gesture} touchAction={isInScrollView ? 'pan-y' : 'none'}>
-        <View
-          {...getGestureAccessibilityProps(label, onLongPress)}
-          accessibilityHint={hint}
-          style={StyleSheet.absoluteFill}
+    <>
+      <View style={style} onLayout={event => setOrigin(event.nativeEvent.layout)}>
+        <GestureDetector gesture={gesture} touchAction={isInScrollView ? 'pan-y' : 'none'}>
+          <View
+            {...getGestureAccessibilityProps(label, onLongPress)}
+            accessibilityHint={hint}
+            style={StyleSheet.absoluteFill}
+          />
+        </GestureDetector>
+        {children}
+      </View>
+      {press && (
+        <LongPressRing
+          x={origin.x + press.x}
+          y={origin.y + press.y}
+          size={ringSize}
+          durationMs={LONG_PRESS_DURATION_MS}
+          isComplete={press.isComplete}
         />
-      </GestureDetector>
-      {children}
-      {press && <LongPressRing {...press} size={ringSize} durationMs={LONG_PRESS_DURATION_MS} />}
-    </View>
+      )}
+    </>
   );
 };
-
-const styles = StyleSheet.create({
-  pressedArea: {zIndex: 1},
-});
 
 export default LongPressArea;

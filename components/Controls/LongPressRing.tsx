@@ -1,10 +1,12 @@
 import {useEffect, useState} from 'react';
-import {Animated, Easing, View} from 'react-native';
-import Svg, {Path} from 'react-native-svg';
-import {RADIUS} from '../../styles/metrics';
-import {createThemedStyles, useColors} from '../../styles/theme';
+import {Animated, Easing, StyleSheet, View} from 'react-native';
+import Svg, {Circle, Path} from 'react-native-svg';
+import {useColors} from '../../styles/theme';
 
 const FADE_DURATION_MS = 350;
+const CIRCLE = {cx: 50, cy: 50, r: 42, fill: 'none'};
+const LEFT_HALF_CIRCLE = 'M50 8A42 42 0 0 0 50 92';
+const ARC_WIDTH = 9;
 
 /** A half circle rotates into each clipped half, since the native driver animates only transforms. */
 const HALVES = [
@@ -22,7 +24,6 @@ interface LongPressRingProps {
 
 /** Fills clockwise from the time it mounts, and fades once `isComplete`. */
 const LongPressRing = ({x, y, size, durationMs, isComplete}: LongPressRingProps) => {
-  const styles = useStyles();
   const colors = useColors();
   const [progress] = useState(() => new Animated.Value(0));
   const [opacity] = useState(() => new Animated.Value(1));
@@ -41,12 +42,12 @@ const LongPressRing = ({x, y, size, durationMs, isComplete}: LongPressRingProps)
     <Animated.View
       aria-hidden
       testID="long-press-ring"
-      style={[
-        styles.ring,
-        isComplete && styles.completeRing,
-        square,
-        {left: x - size / 2, top: y - size / 2, opacity},
-      ]}>
+      style={[styles.ring, square, {left: x - size / 2, top: y - size / 2, opacity}]}>
+      <Svg {...square} viewBox="0 0 100 100">
+        <Circle {...CIRCLE} stroke={colors.scrim} strokeWidth={16} />
+        <Circle {...CIRCLE} stroke={colors.callFlash} strokeOpacity={0.3} strokeWidth={ARC_WIDTH} />
+        {isComplete && <Circle {...CIRCLE} fill={colors.call} />}
+      </Svg>
       {HALVES.map(({side, ...range}) => (
         <View key={side} style={[styles.half, styles[side]]}>
           <Animated.View
@@ -58,7 +59,7 @@ const LongPressRing = ({x, y, size, durationMs, isComplete}: LongPressRingProps)
               },
             ]}>
             <Svg {...square} viewBox="0 0 100 100">
-              <Path d="M50 8A42 42 0 0 0 50 92" fill="none" stroke={colors.call} strokeWidth={9} />
+              <Path d={LEFT_HALF_CIRCLE} fill="none" stroke={colors.call} strokeWidth={ARC_WIDTH} />
             </Svg>
           </Animated.View>
         </View>
@@ -67,17 +68,11 @@ const LongPressRing = ({x, y, size, durationMs, isComplete}: LongPressRingProps)
   );
 };
 
-const useStyles = createThemedStyles(colors => ({
-  ring: {
-    position: 'absolute',
-    pointerEvents: 'none',
-    borderRadius: RADIUS.round,
-    backgroundColor: colors.scrim,
-  },
-  completeRing: {backgroundColor: colors.call},
+const styles = StyleSheet.create({
+  ring: {position: 'absolute', zIndex: 1, pointerEvents: 'none'},
   half: {width: '50%', height: '100%', overflow: 'hidden'},
   left: {position: 'absolute', left: 0},
   right: {position: 'absolute', right: 0},
-}));
+});
 
 export default LongPressRing;

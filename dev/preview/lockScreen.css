@@ -29,7 +29,7 @@ body:has(.lock-screen) > div:not(#root) {
   font-weight: normal;
 }
 .lock-screen h2 {
-  margin: 8vh 0;
+  margin: 4vh 0;
   color: #aab4c8;
   font-size: 44px;
   text-align: center;
@@ -46,6 +46,8 @@ body:has(.lock-screen) > div:not(#root) {
   cursor: pointer;
 }
 .lock-screen .unlock {
+  position: sticky;
+  bottom: 0;
   margin: auto auto 0;
   padding: 0 40px;
 }

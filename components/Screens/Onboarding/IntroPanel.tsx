@@ -10,13 +10,15 @@ const IntroPanel = () => {
   const styles = useStyles();
   return (
     <View style={styles.panel}>
-      <Logo size={96} />
-      <AppText role="heading" variant="title" color="onHeader" style={styles.text}>
-        {t('onboarding.title')}
-      </AppText>
-      <AppText color="onHeader" style={styles.text}>
-        {t('onboarding.summary')}
-      </AppText>
+      <Logo size={88} />
+      <View style={styles.texts}>
+        <AppText role="heading" variant="title" color="onHeader" style={styles.text}>
+          {t('onboarding.title')}
+        </AppText>
+        <AppText color="onHeader" style={styles.text}>
+          {t('onboarding.summary')}
+        </AppText>
+      </View>
     </View>
   );
 };
@@ -24,14 +26,17 @@ const IntroPanel = () => {
 const useStyles = createThemedStyles(colors => ({
   panel: {
     flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.xl,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.panel,
     backgroundColor: colors.brand,
   },
+  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 340, gap: SPACING.xs, paddingBottom: SPACING.md},
   text: {textAlign: 'center'},
 }));
 

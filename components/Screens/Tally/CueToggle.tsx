@@ -16,7 +16,7 @@ interface CueToggleProps {
 /** A key in the header that is lit while its option is on. */
 const CueToggle = ({icon, label, isOn, onPress}: CueToggleProps) => {
   const styles = useStyles();
-  const color = isOn ? 'brand' : 'onHeader';
+  const color = isOn ? 'accent' : 'onHeader';
   return (
     <Touchable
       role="switch"
@@ -26,7 +26,7 @@ const CueToggle = ({icon, label, isOn, onPress}: CueToggleProps) => {
       onPress={onPress}>
       <View style={[styles.key, isOn && styles.activeKey]}>
         <Icon icon={icon} color={color} />
-        <AppText variant="tab" color={color}>
+        <AppText variant="tab" color={color} style={!isOn && styles.inactiveLabel}>
           {label}
         </AppText>
       </View>
@@ -41,11 +41,11 @@ const useStyles = createThemedStyles(colors => ({
     minWidth: 60,
     paddingHorizontal: SPACING.xs,
     paddingTop: SPACING.xs,
-    borderWidth: 1,
-    borderColor: colors.outline,
+    paddingBottom: 2,
     borderRadius: RADIUS.control,
   },
-  activeKey: {borderColor: colors.onHeader, backgroundColor: colors.onHeader},
+  activeKey: {backgroundColor: colors.accentSurface},
+  inactiveLabel: {textDecorationLine: 'line-through'},
 }));
 
 export default CueToggle;

@@ -37,7 +37,7 @@ const LightCallChip = ({light}: LightCallChipProps) => {
             {light.name}
           </AppText>
           {title ? (
-            <AppText variant="tab" color={content} numberOfLines={1}>
+            <AppText variant="tab" color={content}>
               {title}
             </AppText>
           ) : null}

@@ -39,11 +39,12 @@ const TallyArea = ({isFullScreen = false}: TallyAreaProps) => {
     usePreference('lightIdByInput'),
     usePreference('tallyInputId'),
   );
-  const [isSideBySide, setIsSideBySide] = useState(false);
+  const [isShortAndWide, setIsShortAndWide] = useState(false);
   const [isOfferingLight, setIsOfferingLight] = useState(false);
   useFocusEffect(acquireWakeLock);
   useFocusEffect(lightReachability.startProbing);
 
+  const isSideBySide = isShortAndWide && !isFullScreen;
   const marginBottom = isFullScreen ? insets.bottom : 0;
   const content = (
     <View
@@ -71,7 +72,7 @@ const TallyArea = ({isFullScreen = false}: TallyAreaProps) => {
     <View
       style={styles.area}
       onLayout={({nativeEvent: {layout}}) =>
-        setIsSideBySide(
+        setIsShortAndWide(
           layout.height < MIN_STACKED_HEIGHT && layout.width >= MIN_SIDE_BY_SIDE_WIDTH,
         )
       }>

@@ -12,6 +12,8 @@ import Icon from '../../Controls/Icon';
 import Touchable from '../../Controls/Touchable';
 import InputSheet from './InputSheet';
 
+const MAX_TITLE_LENGTH = 14;
+
 interface TallyInputKeyProps {
   isReadOnly: boolean;
 }
@@ -22,9 +24,14 @@ const TallyInputKey = ({isReadOnly}: TallyInputKeyProps) => {
   const styles = useStyles();
   const inputName = useStore(useServices().tallyStatus, status => getTallyInputName(status, t));
   const [isChoosing, setIsChoosing] = useState(false);
+  const isLongName = inputName !== null && inputName.length > MAX_TITLE_LENGTH;
   const color = inputName ? 'onHeader' : 'brand';
   const title = (
-    <AppText variant="title" color={color} numberOfLines={1} style={styles.title}>
+    <AppText
+      variant={isLongName ? 'heading' : 'title'}
+      color={color}
+      numberOfLines={1}
+      style={styles.title}>
       {inputName ?? t('tally.chooseInput')}
     </AppText>
   );
@@ -50,7 +57,7 @@ const useStyles = createThemedStyles(colors => ({
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACING.sm,
     maxWidth: '100%',
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,

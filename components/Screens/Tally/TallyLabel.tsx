@@ -8,7 +8,7 @@ import {useAnnouncement} from '../../Controls/useAnnouncement';
 import {TALLY_COLORS} from './tallyColors';
 
 /** Upper bound of a word's mean capital width in Barlow Bold, relative to the font size. */
-const CHARACTER_WIDTH_RATIO = 0.69;
+const CHARACTER_WIDTH_RATIO = 0.72;
 const LINE_HEIGHT_RATIO = 1.2;
 
 /** The state as a word, as large as the free space allows. */

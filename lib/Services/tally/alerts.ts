@@ -1,6 +1,7 @@
 import type {CueName, FeedbackAdapters, HapticName} from '../../../types/adapters/feedback';
 import type {CallResult} from '../../../types/lights';
 import type {ReadonlyStore, Unsubscribe} from '../../../types/store';
+import {createMonotonicClock} from '../../Helpers/monotonicClock';
 import {combineUnsubscribes} from '../../Helpers/subscriptions';
 import {waitForDelay} from '../../Helpers/timing';
 import type {CoreServices} from '../coreServices';
@@ -56,7 +57,8 @@ export function createAlertService({
   > & {
     tallyStatus: ReadonlyStore<TallyStatus>;
   }): AlertService {
-  let tallyCueTimeMs = -Infinity;
+  const getTimeMs = createMonotonicClock();
+  let tallyCueEndMs = 0;
 
   function playCue(cueName: CueName): void {
     const {isSoundEnabled, isVibrationEnabled} = preferences.store.getState();
@@ -77,7 +79,7 @@ export function createAlertService({
         hasReport = tallyState !== 'unknown';
       } else if (tallyState !== previous.tallyState) {
         if (hasReport || !phoneStatus.store.getState().isForeground) {
-          tallyCueTimeMs = Date.now();
+          tallyCueEndMs = getTimeMs() + TALLY_CUE_DURATION_MS;
           playCue(tallyState === 'unknown' ? 'lost' : tallyState);
         }
         hasReport = true;
@@ -90,9 +92,9 @@ export function createAlertService({
     let timer: ReturnType<typeof setTimeout> | undefined;
 
     function playCallCue(): void {
-      const elapsedMs = Date.now() - tallyCueTimeMs;
-      if (elapsedMs >= 0 && elapsedMs < TALLY_CUE_DURATION_MS) {
-        timer = setTimeout(playCallCue, TALLY_CUE_DURATION_MS - elapsedMs);
+      const remainingMs = tallyCueEndMs - getTimeMs();
+      if (remainingMs > 0) {
+        timer = setTimeout(playCallCue, remainingMs);
       } else if (callReceiver.store.getState().incomingCall) {
         timer = setTimeout(() => (timer = undefined), MIN_CALL_CUE_INTERVAL_MS);
         playCue('call');

@@ -6,7 +6,13 @@ import type {CoreServices} from '../coreServices';
 import type {ActiveDevice} from '../devices/activeDevice';
 import type {LockedTallyService} from './lockedTally';
 
-export type UnknownTallyCause = 'noSwitcher' | 'searching' | 'lost' | 'noInput' | 'notReported';
+export type UnknownTallyCause =
+  | 'noSwitcher'
+  | 'noFreeSlot'
+  | 'searching'
+  | 'lost'
+  | 'noInput'
+  | 'notReported';
 
 /** The tally of the chosen input, for the screen, the alerts and the lock screen. */
 export interface TallyStatus {
@@ -29,7 +35,7 @@ function getUnknownCause(
     return 'noSwitcher';
   }
   if (snapshot.connectionState !== 'connected') {
-    return snapshot.connectionState === 'lost' ? 'lost' : 'searching';
+    return snapshot.connectionFault ?? (snapshot.connectionState === 'lost' ? 'lost' : 'searching');
   }
   if (inputId === null) {
     return 'noInput';
@@ -64,6 +70,10 @@ export function createTallyStatusStore({
     };
   }
 
+  // Subscribed first, so that a session from before a suspension ends before `isPaused` does.
+  phoneStatus.subscribeToNetworkResume(() =>
+    activeSwitcher.getState().connection?.reconnectStaleSession(),
+  );
   return createDerivedStore(
     [activeSwitcher, lifecycle.store, lockedTally.store, phoneStatus.store, preferences.store],
     getStatus,

@@ -1,0 +1,138 @@
+import {expect} from '@playwright/test';
+import {getPhoneState, test} from '../../dev/previewFixtures';
+import {selectHapticNames} from '../support/phoneFeedback';
+import {
+  callAnnouncedPhone,
+  expectCues,
+  expectTally,
+  holdUntilVisible,
+  openTab,
+} from '../support/tallyPage';
+
+const getCallArea = (page, name) => page.getByRole('button', {name: `Call ${name}`, exact: true});
+const getExactText = (page, text) => page.getByText(text, {exact: true});
+
+test('acceptance 11: a long press calls the assigned light and shows "Called"', async ({
+  page,
+  openApp,
+  simulation,
+}) => {
+  const {tallyCue} = simulation.lights;
+  await openApp({preferences: {tallyInputId: 1}, records: () => ({lights: [tallyCue.light]})});
+  await openTab(page, 'Tally');
+  await expect(page.getByRole('status')).toHaveText(
+    /Hold anywhere to call.*TallyCue light.*Reachable/,
+  );
+
+  await holdUntilVisible(getCallArea(page, 'TallyCue light'), getExactText(page, 'Called'));
+
+  await expect
+    .poll(async () => selectHapticNames(await getPhoneState(page)))
+    .toEqual(['tick', 'success']);
+  expect(tallyCue.getCallCount()).toBe(1);
+});
+
+test('keeps the tally live while an unplugged light is called, and retries', async ({
+  page,
+  openApp,
+  simulation,
+}) => {
+  const {tallyCue} = simulation.lights;
+  tallyCue.link.setState({isPlugged: false});
+  await openApp({preferences: {tallyInputId: 1}, records: () => ({lights: [tallyCue.light]})});
+  await openTab(page, 'Tally');
+
+  await holdUntilVisible(getCallArea(page, 'TallyCue light'), getExactText(page, 'Calling…'));
+  simulation.switchers.atem.pressCut();
+  await expectTally(page, 'Preview');
+  await expect(page.getByRole('status')).toHaveText(/Light unreachable.*No answer/);
+  tallyCue.link.setState({isPlugged: true});
+  await page.getByRole('button', {name: 'Retry'}).click();
+
+  await expect(getExactText(page, 'Called')).toBeVisible();
+  expect(tallyCue.getCallCount()).toBe(1);
+});
+
+test('offers to add a light, and remembers the one that a tap chooses, without a switcher', async ({
+  page,
+  openApp,
+  simulation,
+}) => {
+  const {tallyCue, tsl} = simulation.lights;
+  simulation.switchers.atem.setPower(false);
+  await openApp({
+    preferences: {tallyInputId: 2},
+    records: () => ({lights: [tallyCue.light, tsl.light]}),
+  });
+  await openTab(page, 'Tally');
+  await holdUntilVisible(
+    getCallArea(page, 'a light'),
+    page.getByRole('button', {name: 'Add a light'}),
+  );
+  await page.getByRole('button', {name: 'Close'}).click();
+
+  await page.getByRole('radio', {name: 'TSL display'}).click();
+  await expect(page.getByRole('radio', {name: 'TSL display'})).toBeChecked();
+  await page.reload();
+  await openTab(page, 'Tally');
+  await holdUntilVisible(getCallArea(page, 'TSL display'), getExactText(page, 'Call sent'));
+
+  await expect(page.getByText('This kind of light cannot confirm')).toBeVisible();
+  await expect.poll(tsl.getCallCount).toBe(1);
+  expect(tallyCue.getCallCount()).toBe(0);
+});
+
+test('one phone calls a second, whose user answers "Seen"', async ({page, context, openApp}) => {
+  const receiver = await context.newPage();
+  await openApp({page: receiver, phoneNumber: 2, system: 'android'});
+  await openTab(receiver, 'Tally');
+  await receiver.getByRole('button', {name: 'Tally options'}).click();
+  await receiver.getByRole('switch', {name: 'Receive calls'}).click();
+  await receiver.getByRole('textbox', {name: 'Name'}).fill('  Stage  left ');
+  await receiver.getByRole('button', {name: 'Save'}).click();
+  await receiver.getByRole('button', {name: 'Back'}).click();
+  await openTab(receiver, 'Switcher');
+  const cutButton = receiver.getByRole('button', {name: 'Cut', exact: true});
+  const expectedCutBox = await cutButton.boundingBox();
+
+  await openApp({preferences: {phoneName: 'Director'}});
+  await openTab(page, 'Tally');
+  const addButton = page.getByRole('button', {name: 'Add a light'});
+  await holdUntilVisible(getCallArea(page, 'a light'), addButton);
+  await addButton.click();
+  await page.getByRole('button', {name: 'Stage left'}).click();
+  await page.getByRole('button', {name: 'Save'}).click();
+  await page.getByRole('button', {name: 'Back'}).click();
+  await holdUntilVisible(getCallArea(page, 'Stage left'), getExactText(page, 'Called'));
+
+  await expectCues(receiver, 'call');
+  expect(await cutButton.boundingBox()).toEqual(expectedCutBox);
+  await receiver.getByRole('button', {name: 'Call from Director'}).click();
+  await expect(getExactText(page, 'Seen')).toBeVisible();
+  await expect(receiver.getByText('Call from Director')).toHaveCount(0);
+});
+
+test('flashes a call at most three times a second, and not with reduced motion', async ({
+  page,
+  openApp,
+  simulation,
+}) => {
+  const countFlashesInOneSecond = () =>
+    page.getByTestId('flash-overlay').evaluate(async overlay => {
+      let samples = '';
+      for (const endMs = performance.now() + 1000; performance.now() < endMs; ) {
+        samples += Math.round(Number(getComputedStyle(overlay).opacity));
+        await new Promise(requestAnimationFrame);
+      }
+      return samples.match(/1+/g)?.length ?? 0;
+    });
+  await openApp({preferences: {isReceivingCalls: true}});
+
+  await callAnnouncedPhone(simulation);
+  expect([1, 2, 3]).toContain(await countFlashesInOneSecond());
+  await page.getByRole('button', {name: 'Call from Director'}).click();
+
+  await page.emulateMedia({reducedMotion: 'reduce'});
+  await callAnnouncedPhone(simulation);
+  expect(await countFlashesInOneSecond()).toBe(0);
+});
