@@ -73,11 +73,19 @@ export function createSwitcherConnection(options: {
     }
   }
 
+  function hasStreamSettings(rawSettings: StreamSettings): boolean {
+    try {
+      return requireSession().hasStreamSettings(validateStreamSettings(rawSettings));
+    } catch {
+      return false;
+    }
+  }
+
   return {
     store,
     sendCommand: async command => requireSession().sendCommand(command),
     sendStreamSettings,
-    hasStreamSettings: settings => getConnectedSession()?.hasStreamSettings(settings) ?? false,
+    hasStreamSettings,
     reconnectStaleSession,
     closeConnection: stopSupervisor,
   };

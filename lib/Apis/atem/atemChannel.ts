@@ -26,6 +26,7 @@ interface AtemChannelOptions extends Omit<SessionOptions, 'onStatus' | 'getNextS
 export interface AtemChannel {
   /** Resolves when the switcher acknowledges the packet. */
   sendPayload(payload: Uint8Array): Promise<void>;
+  waitForMissingPackets(): Promise<void>;
   closeChannel(): void;
 }
 
@@ -162,5 +163,9 @@ export function openAtemChannel(options: AtemChannelOptions): AtemChannel {
       sendHello();
     }, handleFailure);
 
-  return {sendPayload: sender.sendPayload, closeChannel: () => closeChannel()};
+  return {
+    sendPayload: sender.sendPayload,
+    waitForMissingPackets: reorderBuffer.waitForMissingPackets,
+    closeChannel: () => closeChannel(),
+  };
 }

@@ -91,7 +91,11 @@ export function openAtemSession(options: SessionOptions): SwitcherSession {
         : Promise.reject(
             new AppError('commandUnsupported', `switcher cannot run ${JSON.stringify(command)}`),
           ),
-    writeStreamSettings: settings => channel.sendPayload(encodeStreamSettings(settings)),
+    async writeStreamSettings(settings) {
+      await channel.sendPayload(encodeStreamSettings(settings));
+      // A missing packet can hold a newer `SRSU` than the cached one.
+      await channel.waitForMissingPackets();
+    },
     hasStreamSettings: ({serverUrl, streamKey}) =>
       state.streamTarget?.serverUrl === serverUrl && state.streamTarget.streamKey === streamKey,
     probeDevice: () => channel.sendPayload(EMPTY_PAYLOAD),

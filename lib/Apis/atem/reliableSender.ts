@@ -99,6 +99,8 @@ export function createReliableSender(options: ReliableSenderOptions): ReliableSe
         timeout.addSample(getTimeMs() - packets[packets.length - 1].firstSentAtMs);
       } else if (pendingPackets.length > 0) {
         timeout.resetBackoff();
+      } else {
+        timeout.addAmbiguousAck();
       }
       restartTimer();
       packets.forEach(packet => packet.resolve());

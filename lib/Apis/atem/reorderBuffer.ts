@@ -8,12 +8,21 @@ export interface ReorderBuffer {
   /** `null` until packet 1 has arrived. */
   getLastInOrderId(): number | null;
   hasGap(): boolean;
+  /** Resolves when no packet is known to be missing, which may be never. */
+  waitForMissingPackets(): Promise<void>;
 }
 
 export function createReorderBuffer(): ReorderBuffer {
   const payloadById = new Map<number, Uint8Array>();
+  const gapListeners: (() => void)[] = [];
   let lastInOrderId: number | null = null;
   let expectedId = 1;
+
+  function notifyGapListeners(): void {
+    if (payloadById.size === 0) {
+      gapListeners.splice(0).forEach(listener => listener());
+    }
+  }
 
   return {
     addPacket(packetId, payload) {
@@ -27,9 +36,15 @@ export function createReorderBuffer(): ReorderBuffer {
         lastInOrderId = expectedId;
         expectedId = (expectedId + 1) & ID_MASK;
       }
+      notifyGapListeners();
       return payloads;
     },
     getLastInOrderId: () => lastInOrderId,
     hasGap: () => payloadById.size > 0,
+    waitForMissingPackets: () =>
+      new Promise(resolve => {
+        gapListeners.push(resolve);
+        notifyGapListeners();
+      }),
   };
 }

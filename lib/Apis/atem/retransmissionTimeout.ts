@@ -9,6 +9,11 @@ export interface RetransmissionTimeout {
   getTimeoutMs(): number;
   /** By Karn's rule, `roundTripMs` must come from a packet that was transmitted once. */
   addSample(roundTripMs: number): void;
+  /**
+   * Records the ack of a retransmitted packet. One such ack usually means random loss. Only a run of
+   * them suggests a longer round trip, and keeps the doubled timeout until the next sample.
+   */
+  addAmbiguousAck(): void;
   doubleTimeout(): void;
   resetBackoff(): void;
 }
@@ -19,6 +24,7 @@ export function createRetransmissionTimeout(): RetransmissionTimeout {
   let variationMs = 0;
   let computedTimeoutMs = INITIAL_TIMEOUT_MS;
   let timeoutMs = computedTimeoutMs;
+  let wasLastAckAmbiguous = false;
 
   return {
     getTimeoutMs: () => timeoutMs,
@@ -36,6 +42,11 @@ export function createRetransmissionTimeout(): RetransmissionTimeout {
       const marginMs = Math.max(CLOCK_GRANULARITY_MS, 4 * variationMs);
       computedTimeoutMs = Math.max(MIN_TIMEOUT_MS, Math.ceil(smoothedMs + marginMs));
       timeoutMs = computedTimeoutMs;
+      wasLastAckAmbiguous = false;
+    },
+    addAmbiguousAck() {
+      timeoutMs = wasLastAckAmbiguous ? timeoutMs : computedTimeoutMs;
+      wasLastAckAmbiguous = true;
     },
     doubleTimeout() {
       timeoutMs = Math.min(2 * timeoutMs, Math.max(MAX_BACKOFF_TIMEOUT_MS, computedTimeoutMs));

@@ -1,6 +1,6 @@
 import type {EncoderState, StreamStatus} from '../../../types/switcher';
 import {maskStreamKey} from '../../Helpers/streamSettings';
-import {parseFields, type Block} from './blockCodec';
+import {parseFields, parseList, type Block} from './blockCodec';
 import {getXmlPlatformName, readXmlServerUrl, XML_BLOCK_HEADER, XML_SERVER_NAME} from './streamXml';
 
 const KEYS_BY_HEADER = [
@@ -11,6 +11,7 @@ const KEYS_BY_HEADER = [
     'STREAM SETTINGS',
     [
       'Available Default Platforms',
+      'Available Custom Platforms',
       'Current Platform',
       'Current Server',
       'Current Quality Level',
@@ -56,10 +57,12 @@ export function hasServerUrl({fields, xmlServerUrl}: PresenterState, serverUrl: 
   if (fields['Current Platform']?.startsWith('Custom URL')) {
     return fields['Current URL'] === serverUrl;
   }
+  const platformName = getXmlPlatformName(serverUrl);
   return (
+    fields['Current Platform'] === platformName &&
     fields['Current Server'] === XML_SERVER_NAME &&
     (xmlServerUrl === null || xmlServerUrl === serverUrl) &&
-    fields['Current Platform'] === getXmlPlatformName(serverUrl)
+    parseList(fields['Available Custom Platforms']).includes(platformName)
   );
 }
 
