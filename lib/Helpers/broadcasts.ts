@@ -3,6 +3,7 @@ import type {Destination} from '../../types/records';
 
 /** Keeps a broadcast that was created just before midnight from counting as another day's. */
 const SAME_DAY_TOLERANCE_MS = 60 * 60000;
+const MAX_SHOW_DURATION_MS = 12 * 60 * 60000;
 
 /** An account has exactly one destination. */
 export function findAccountDestination(
@@ -35,10 +36,17 @@ export function findOpenBroadcast(
   return broadcast && isBroadcastOpen(broadcast) ? broadcast : null;
 }
 
-export function isPlannedForAnotherDay({scheduledAt, createdAt}: Broadcast, now: Date): boolean {
+/** A live broadcast counts only as a leftover, so that Resume asks nothing during a show. */
+export function isPlannedForAnotherDay(
+  {state, scheduledAt, createdAt}: Broadcast,
+  now: Date,
+): boolean {
   const plannedDate = new Date(scheduledAt ?? createdAt);
+  const elapsedMs = now.getTime() - plannedDate.getTime();
   return (
     plannedDate.toDateString() !== now.toDateString() &&
-    Math.abs(plannedDate.getTime() - now.getTime()) > SAME_DAY_TOLERANCE_MS
+    (state === 'live'
+      ? elapsedMs > MAX_SHOW_DURATION_MS
+      : Math.abs(elapsedMs) > SAME_DAY_TOLERANCE_MS)
   );
 }

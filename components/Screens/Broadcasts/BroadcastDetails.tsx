@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {isBroadcastOpen} from '../../../lib/Helpers/broadcasts';
 import {SPACING} from '../../../styles/metrics';
 import type {Broadcast} from '../../../types/platforms';
 import AppText from '../../Controls/AppText';
@@ -19,7 +20,7 @@ const BroadcastDetails = ({broadcast}: BroadcastDetailsProps) => {
       <AppText variant="caption" color="textMuted">
         {formatCaption(broadcast)}
       </AppText>
-      {broadcast.state !== 'failed' && <ViewerLink url={broadcast.viewerUrl} />}
+      {isBroadcastOpen(broadcast) && <ViewerLink url={broadcast.viewerUrl} />}
     </View>
   );
 };

@@ -1,12 +1,11 @@
 import {faPaperPlane} from '@fortawesome/free-solid-svg-icons/faPaperPlane';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 import {findAccountDestination} from '../../../lib/Helpers/broadcasts';
 import {findRow} from '../../../lib/Helpers/rows';
 import {isEncoderRunning} from '../../../lib/Helpers/switcherSnapshot';
 import type {ScreenProps} from '../../App/routes';
-import {useActiveEncoder, useRecords, useServices} from '../../App/servicesContext';
+import {useActiveEncoder, useRecords} from '../../App/servicesContext';
 import Button from '../../Controls/Button';
 import ErrorNotice from '../../Controls/ErrorNotice';
 import Screen from '../../Controls/Screen';
@@ -20,18 +19,17 @@ const BroadcastReadyScreen = ({navigation, route}: ScreenProps<'BroadcastReady'>
   const destinationId = useRecords(
     ({destinations}) => findAccountDestination(destinations, broadcast?.accountId)?.id,
   );
-  const isStarting = useStore(
-    useServices().streamControl.store,
-    ({operation}) => operation === 'starting',
-  );
   const isRunning = useActiveEncoder(({snapshot}) => isEncoderRunning(snapshot));
+  const isLive = broadcast?.state === 'live';
+  const [initial] = useState({isRunning, isLive});
+  const hasStarted = (isRunning && !initial.isRunning) || (isLive && !initial.isLive);
 
-  // Go Live has no questions left once the encoder runs, and Home shows its progress.
+  // Home shows the progress of Go Live.
   useEffect(() => {
-    if (isStarting && isRunning) {
+    if (hasStarted && navigation.isFocused()) {
       navigation.popTo('Tabs', {screen: 'Stream'});
     }
-  }, [isRunning, isStarting, navigation]);
+  }, [hasStarted, navigation]);
 
   if (!broadcast || !destinationId) {
     return (

@@ -16,8 +16,8 @@ const HomeScreen = () => (
     <PlatformNotices />
     <StreamStatusPanel />
     <OpenPageNotice />
-    <BroadcastSection />
     <DeviceSection />
+    <BroadcastSection />
     <DestinationSection />
   </Screen>
 );

@@ -4,6 +4,7 @@ import type {Destination} from '../../../types/records';
 import {ignoreError} from '../../Helpers/appError';
 import {findAccountDestination, findOpenBroadcast} from '../../Helpers/broadcasts';
 import {findRow, removeRow, upsertRow} from '../../Helpers/rows';
+import {MAX_NAME_LENGTH} from '../../Helpers/textInput';
 import type {PhoneStatusService} from '../phoneStatus';
 import type {PreferenceService} from '../preferences';
 import type {RecordService} from '../records';
@@ -39,7 +40,7 @@ function createDestination(destinations: Destination[], account: PlatformAccount
     captureUrl: null,
     order: Math.max(-1, ...destinations.map(({order}) => order)) + 1,
     ...findAccountDestination(destinations, account.id),
-    label: account.channelName,
+    label: Array.from(account.channelName).slice(0, MAX_NAME_LENGTH).join(''),
   };
 }
 
