@@ -4,6 +4,7 @@ import {DEFAULT_CALL_PORT, type LightProtocolOptions, type TallyLight} from '../
 import type {Unsubscribe} from '../../types/store';
 import type {MdnsRegistry} from '../network/mdnsRegistry';
 import type {MountedSimulator, MountOptions, SimulatorHost} from '../network/simulatorHost';
+import {createButton, createSwitch} from '../simulators/devicePanel';
 import {createTasmotaSimulator, type TasmotaSimulator} from '../simulators/lights/httpSimulators';
 import type {LampColor, LightSimulator} from '../simulators/lights/lightSimulator';
 import {
@@ -47,15 +48,15 @@ function createLightCard(
   controls: PanelControl[] = [],
 ): PanelCard {
   const {isPlugged} = link.getState();
-  const togglePlug = (): void => link.setState({isPlugged: !isPlugged});
+  const plugSwitch = createSwitch('Plugged in', isPlugged, isOn =>
+    link.setState({isPlugged: isOn}),
+  );
   return {
     title: light.name,
     group: 'Lights',
     lampColor: isPlugged ? CSS_COLORS[getLampColor()] : null,
     statusLines: [`Calls shown: ${getCallCount()}`],
-    controlRows: [
-      [{label: 'Plugged in', type: 'switch', isOn: isPlugged, runAction: togglePlug}, ...controls],
-    ],
+    controlRows: [[plugSwitch, ...controls]],
     sampleValues: Object.entries({Address: `${light.host}:${light.port}`, ...sampleValues}).map(
       ([label, value]) => ({label, value}),
     ),
@@ -165,9 +166,7 @@ export async function startLightSimulation(
     tsl,
     getPanelCards: () => [
       createLightCard(wled),
-      createLightCard(tallyCue, {}, [
-        {label: 'Dismiss', type: 'button', runAction: tallyCue.dismissCall},
-      ]),
+      createLightCard(tallyCue, {}, [createButton('Dismiss', tallyCue.dismissCall)]),
       createLightCard(http),
       createLightCard(tallyArbiter, {
         Device: ARBITER_DEVICES[0].name,

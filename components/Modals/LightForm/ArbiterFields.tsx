@@ -1,46 +1,62 @@
-import {useFormState} from 'react-hook-form';
+import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {findRow} from '../../../lib/Helpers/rows';
 import AppText from '../../Controls/AppText';
-import ErrorNotice from '../../Controls/ErrorNotice';
+import ChoiceGroup from '../../Controls/ChoiceGroup';
 import Notice from '../../Controls/Notice';
 import Section from '../../Controls/Section';
-import ChoiceField from './ChoiceField';
+import {useLightForm} from './lightFormContext';
 import LoginFields from './LoginFields';
 import {useArbiterDevices} from './useArbiterDevices';
 
-const DeviceChoice = () => {
-  const {t} = useTranslation();
-  const {listing, reloadDevices} = useArbiterDevices();
-  const label = t('lightForm.device');
-  const actions = [{label: t('common.retry'), onPress: reloadDevices}];
-
-  if (Array.isArray(listing) && listing.length > 0) {
-    const options = listing.map(({id, name}) => ({value: id, label: name}));
-    return <ChoiceField name="deviceId" label={label} options={options} />;
-  }
-  const status = Array.isArray(listing) ? 'empty' : listing.status;
-  const message = t(`lightForm.deviceStatus.${status}`);
-  return (
-    <Section title={label} layout="plain">
-      {status === 'noAddress' && (
-        <AppText variant="caption" color="textMuted">
-          {message}
-        </AppText>
-      )}
-      {status === 'loading' && <Notice tone="info" message={message} isBusy />}
-      {(status === 'empty' || status === 'unreachable') && (
-        <Notice tone="warning" message={message} actions={actions} />
-      )}
-    </Section>
-  );
-};
-
 const ArbiterFields = () => {
-  const {errors} = useFormState({name: 'deviceId'});
+  const {t} = useTranslation();
+  const {control, getValues, setValue} = useLightForm();
+  const {field, fieldState, formState} = useController({control, name: 'deviceId'});
+  const {devices, status, reloadDevices} = useArbiterDevices();
+
+  /** The light takes the device's name, unless the user has given it one. */
+  const chooseDevice = (deviceId: string) => {
+    const {defaultValues} = formState;
+    const serverName = defaultValues?.deviceId ? '' : defaultValues?.name;
+    if (['', serverName, findRow(devices, field.value)?.name].includes(getValues('name'))) {
+      setValue('name', findRow(devices, deviceId)!.name, {shouldValidate: true});
+    }
+    field.onChange(deviceId);
+  };
+
   return (
     <>
-      <DeviceChoice />
-      <ErrorNotice errorCode={errors.deviceId ? 'lightDeviceRequired' : null} />
+      {status === 'listed' ? (
+        <ChoiceGroup
+          label={t('lightForm.device')}
+          options={devices.map(({id, name}) => ({value: id, label: name}))}
+          value={field.value}
+          onChange={chooseDevice}
+        />
+      ) : (
+        <Section title={t('lightForm.device')} layout="plain">
+          {status === 'noAddress' ? (
+            <AppText variant="caption" color="textMuted">
+              {t('lightForm.deviceStatus.noAddress')}
+            </AppText>
+          ) : (
+            <Notice
+              tone={status === 'loading' ? 'info' : 'warning'}
+              message={t(`lightForm.deviceStatus.${status}`)}
+              isBusy={status === 'loading'}
+              actions={
+                status === 'loading' ? [] : [{label: t('common.retry'), onPress: reloadDevices}]
+              }
+            />
+          )}
+        </Section>
+      )}
+      {fieldState.invalid && (
+        <AppText variant="caption" color="danger">
+          {t('errors.lightDeviceRequired')}
+        </AppText>
+      )}
       <LoginFields protocol="tallyArbiter" />
     </>
   );

@@ -15,6 +15,7 @@ import LocalNetworkNotice from '../../App/LocalNetworkNotice';
 import {useServices} from '../../App/servicesContext';
 import Button from '../../Controls/Button';
 import ChoiceGroup from '../../Controls/ChoiceGroup';
+import ErrorNotice from '../../Controls/ErrorNotice';
 import FormScreen from '../../Controls/FormScreen';
 import Notice from '../../Controls/Notice';
 import TextField from '../../Controls/TextField';
@@ -77,21 +78,26 @@ const LightEditor = ({draft, isSaved}: LightEditorProps) => {
     onConfirm: () => lights.deleteLight(draft.lightId),
   };
 
+  // The device choice takes no focus, so nothing scrolls its error into view.
+  const footer = form.formState.errors.deviceId ? (
+    <ErrorNotice errorCode="lightDeviceRequired" />
+  ) : (
+    progress && (
+      <Notice
+        tone={TEST_TONES[progress.status]}
+        title={title}
+        message={detail}
+        isBusy={progress.status === 'calling'}
+      />
+    )
+  );
+
   return (
     <FormProvider {...form}>
       <FormScreen
         form={form}
         deletion={isSaved ? deletion : undefined}
-        footer={
-          progress && (
-            <Notice
-              tone={TEST_TONES[progress.status]}
-              title={title}
-              message={detail}
-              isBusy={progress.status === 'calling'}
-            />
-          )
-        }
+        footer={footer}
         onSubmit={settings => lights.saveLight(draft, settings)}>
         <LocalNetworkNotice />
         <ChoiceGroup
@@ -119,7 +125,7 @@ const LightEditor = ({draft, isSaved}: LightEditorProps) => {
           name="input"
           label={t('lightForm.input')}
           hint={t('lightForm.inputHint')}
-          options={[{value: null, label: t('lightForm.noInput')}, ...inputOptions]}
+          options={[...inputOptions, {value: null, label: t('lightForm.noInput')}]}
         />
         <Button icon={faBell} label={t('lightForm.test')} variant="secondary" onPress={testLight} />
       </FormScreen>

@@ -1,4 +1,5 @@
-import {createBlinker, createJsonResponse, type LightSimulator} from './lightSimulator';
+import {createJsonResponse} from '../platforms/http';
+import {createBlinker, type LightSimulator} from './lightSimulator';
 
 const LEGACY_BLINK_DURATION_MS = 20000;
 

@@ -1,4 +1,3 @@
-import type {HttpResponse} from '../../../types/transport';
 import type {SimulatorHandlers} from '../../network/simulatorHost';
 
 export type LampColor = 'off' | 'white' | 'amber' | 'red' | 'green';
@@ -43,8 +42,4 @@ export function createBlinker(color: LampColor): Blinker {
     },
     getCallCount: () => callCount,
   };
-}
-
-export function createJsonResponse(value: unknown, status = 200): HttpResponse {
-  return {status, headers: {'content-type': 'application/json'}, body: JSON.stringify(value)};
 }

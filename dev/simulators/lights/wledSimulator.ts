@@ -1,4 +1,5 @@
-import {createJsonResponse, type LampColor, type LightSimulator} from './lightSimulator';
+import {createJsonResponse} from '../platforms/http';
+import {type LampColor, type LightSimulator} from './lightSimulator';
 
 const DRGB = 2;
 const DNRGB = 4;
@@ -38,7 +39,7 @@ export function createWledSimulator(initialSettings: Partial<WledSettings> = {})
   let callCount = 0;
   const isLive = (): boolean => Date.now() < realtime.endTime;
 
-  function getStatus(): unknown {
+  function getStatus(): object {
     return {
       state: {on: settings.ownColor !== 'off', lor: settings.realtimeOverride},
       info: {

@@ -1,7 +1,7 @@
 import {Buffer} from 'buffer';
 import type {LightOf} from '../../../types/lights';
 import type {TallyState} from '../../../types/switcher';
-import {waitForDelay} from '../../Helpers/timing';
+import {runWithTimeout, waitForDelay} from '../../Helpers/timing';
 import {startFlashing} from './flashing';
 import {UnreachableError, type DriverContext, type LightDriver} from './lightDriver';
 import {openLightSocket} from './lightSocket';
@@ -27,6 +27,7 @@ const FAILURE_WINDOW_MS = 50;
 /** Nothing acknowledges the restore, and its loss would leave the wrong colour. */
 const RESTORE_COPY_COUNT = 3;
 const RESTORE_INTERVAL_MS = 50;
+const RECONNECT_TIMEOUT_MS = 2000;
 
 function encodeLabel(label: string): Buffer {
   const unaccented = label.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
@@ -67,7 +68,7 @@ export const tslDriver: LightDriver<TslLight> = {
 
   async callLight(light, context) {
     let hasFailed = false;
-    const socket = await openLightSocket(light, context, {onFailure: () => (hasFailed = true)});
+    let socket = await openLightSocket(light, context, {onFailure: () => (hasFailed = true)});
     const encodePacket = light.version === '3.1' ? encodeVersion3 : encodeVersion5;
     const sendPacket = (color: number, label: string): void =>
       socket.sendData(encodePacket(light, color, encodeLabel(label)));
@@ -90,6 +91,12 @@ export const tslDriver: LightDriver<TslLight> = {
         sendPacket(isLit ? COLORS.call : COLORS.off, CALL_LABEL);
       },
       async restoreLight() {
+        if (hasFailed) {
+          socket.closeSocket();
+          socket = await runWithTimeout(RECONNECT_TIMEOUT_MS, signal =>
+            openLightSocket(light, {...context, signal}),
+          );
+        }
         for (let copyIndex = 0; copyIndex < RESTORE_COPY_COUNT; copyIndex++) {
           const tallyState = light.input === null ? 'off' : context.getTallyState(light.input);
           sendPacket(COLORS[tallyState], light.name);

@@ -32,9 +32,9 @@ export const DEFAULT_PORTS: Record<LightProtocol, number> = {
   tallyCue: DEFAULT_CALL_PORT,
   wled: 80,
   tallyArbiter: 4455,
-  http: 80,
   // TSL defines none. This is the default of Bitfocus Companion.
   tsl: 40001,
+  http: 80,
 };
 
 export const LIGHT_PROTOCOLS = Object.keys(DEFAULT_PORTS) as LightProtocol[];

@@ -6,13 +6,14 @@ import {ignoreError} from '../../Helpers/appError';
 import {findRow} from '../../Helpers/rows';
 import {createSerialQueue} from '../../Helpers/serialQueue';
 import {combineUnsubscribes, observeValue} from '../../Helpers/subscriptions';
-import {waitForDelay, waitForPromise} from '../../Helpers/timing';
+import {waitForDelay, waitForPromise, waitForState} from '../../Helpers/timing';
 import type {CoreServices} from '../coreServices';
 import {runDriverOperation} from './driverOperation';
 import type {LightCallService} from './lightCalls';
 import {resolveLight} from './lightDiscovery';
 
 const PROBE_INTERVAL_MS = 3000;
+const SENDING_STATUSES = ['calling', 'unconfirmed'];
 
 interface ReachabilityState {
   /** Empty while nothing probes, so that no outdated value is shown later. */
@@ -57,6 +58,13 @@ export function createLightReachabilityService({
         signal,
       );
     while (!signal.aborted) {
+      // A receiver with one client slot would drop a call's connection for that of the probe.
+      await waitForState(
+        lightCalls.store,
+        state =>
+          !usesTcpSocket || !SENDING_STATUSES.includes(state.progressByLightId[light.id]?.status),
+        signal,
+      );
       const probe = usesTcpSocket ? enqueueTcpProbe(probeLight) : probeLight();
       const result = await waitForPromise(probe, signal);
       setReachability(light.id, typeof result === 'string' ? result : result.status);
