@@ -27,7 +27,10 @@ const Screen = ({children, footer, isScrollable = true, isFullWidth}: ScreenProp
         {paddingLeft: insets.left, paddingRight: insets.right, paddingBottom},
       ]}>
       {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={contentStyle}>
           {children}
         </ScrollView>
       ) : (

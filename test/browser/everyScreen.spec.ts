@@ -1,0 +1,88 @@
+import {expect} from '@playwright/test';
+import axe from 'axe-core';
+import {test} from '../../dev/previewFixtures';
+import {createTourSetup} from '../../dev/tour/tourSetup';
+import {createTours, TOUR_NAMES} from '../../dev/tour/tourSteps';
+import {TRANSLATIONS} from '../../locales';
+import {DARK_COLORS} from '../../styles/colors';
+import {getShownText, openTab} from '../support/screenActions';
+
+function listTexts(node) {
+  return typeof node === 'string' ? [node] : Object.values(node).flatMap(listTexts);
+}
+
+const germanTexts = listTexts(TRANSLATIONS.de);
+const englishOnlyTexts = listTexts(TRANSLATIONS.en).filter(text => !germanTexts.includes(text));
+
+/** Runs in the page. Lists English text, colours outside the palette, clipped text and small targets. */
+function listScreenDefects({forbiddenTexts, palette}) {
+  const paletteColors = ['#00000000', ...palette].map(
+    color => Object.assign(document.createElement('i').style, {color}).color,
+  );
+  const elements = [...document.querySelectorAll(':is(.phone, [role=dialog]) *')].filter(
+    element => element.checkVisibility() && !element.closest('[aria-hidden=true], .system-browser'),
+  );
+  return elements.flatMap(element => {
+    const {color, backgroundColor} = getComputedStyle(element);
+    const text = element.children.length === 0 ? element.textContent : '';
+    const {width, height} = element.getBoundingClientRect();
+    const isControl = element.matches('button, input, [role=radio], [role=switch], [role=tab]');
+    const defects = {
+      english: forbiddenTexts.includes(text),
+      textColor: text && !paletteColors.includes(color),
+      backgroundColor:
+        !paletteColors.includes(backgroundColor) && !element.querySelector('.system-browser'),
+      clipped: text && element.scrollWidth > element.clientWidth + 1,
+      smallTarget: isControl && Math.min(width, height) < 47.5,
+    };
+    return Object.keys(defects)
+      .filter(name => defects[name])
+      .map(name => `${name}: ${element.ariaLabel ?? element.textContent}`);
+  });
+}
+
+async function checkScreen(page, name) {
+  const {violations} = await page.evaluate(() =>
+    window.axe.run({resultTypes: ['violations'], iframes: false}),
+  );
+  const seriousViolations = violations
+    .filter(({impact}) => impact === 'serious' || impact === 'critical')
+    .map(({id, nodes}) => `${id}: ${nodes[0].html}`);
+  const defects = await page.evaluate(listScreenDefects, {
+    forbiddenTexts: englishOnlyTexts,
+    palette: Object.values(DARK_COLORS),
+  });
+  expect.soft([...seriousViolations, ...defects], name).toEqual([]);
+}
+
+test.use({viewport: {width: 320, height: 568}});
+test.beforeEach(({page}) => page.addInitScript(axe.source));
+
+for (const tourName of TOUR_NAMES) {
+  test(`acceptance 12: the ${tourName} screens are German, dark and accessible`, async ({
+    page,
+    openApp,
+    simulation,
+  }) => {
+    await openApp(createTourSetup(simulation, 2));
+    await openTab(page, 'Settings');
+    await page.getByRole('radio', {name: 'Dark'}).click();
+    await expect(page.getByRole('radio', {name: 'Dark'})).toBeChecked();
+    await page.getByRole('radio', {name: 'Deutsch'}).click();
+    await openTab(page, 'Stream');
+    await expect(getShownText(page, 'Verbunden')).toBeVisible();
+
+    for (const [name, target, result] of createTours(page, TRANSLATIONS.de)[tourName]) {
+      await target.click();
+      await expect(result, name).toBeVisible();
+      await checkScreen(page, name);
+    }
+  });
+}
+
+test('acceptance 12: onboarding is German, dark and accessible', async ({page, openApp}) => {
+  await openApp({preferences: {isOnboardingComplete: false, language: 'de', theme: 'dark'}});
+
+  await expect(getShownText(page, TRANSLATIONS.de.onboarding.title)).toBeVisible();
+  await checkScreen(page, 'onboarding');
+});
