@@ -1,10 +1,10 @@
 import {SECRETS_FILE_NAME} from '../../dev/phone/nodeStorage';
+import {submitConsent} from '../../dev/simulators/platforms/pkceAuthBrowser';
 import {waitForState} from '../../lib/Helpers/timing';
 import {
   getBroadcastMismatch,
   listBroadcastStatuses,
 } from '../../lib/Services/stream/broadcastStatus';
-import {submitConsent} from './authBrowser';
 import {createFakePlatformApi} from './fakePlatformApi';
 import {createTestApp, createTestEnvironment} from './testApp';
 

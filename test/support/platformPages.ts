@@ -1,43 +1,46 @@
 import {expect} from '@playwright/test';
+import {createSwitcherRow} from './sampleRecords';
+import {getShownText, pressButton} from './screenActions';
 
-export const getButton = (scope, name) =>
-  scope.getByRole('button', {name, exact: typeof name === 'string'});
-
-/** Screens below the top one stay in the document. */
-export const getVisibleText = (page, text) =>
-  page.getByText(text, {exact: typeof text === 'string'}).filter({visible: true});
+/** Options for `openApp`: the simulated ATEM, and no destination. */
+export function createEncoderSetup(simulation) {
+  return {
+    preferences: {activeSwitcherId: 'switcher'},
+    records: () => ({switchers: [createSwitcherRow(simulation.switchers.atem)]}),
+  };
+}
 
 /** From Home with no destination, up to the user's answer on the consent page. */
 export async function answerConsent(page, platformName, decision = 'Allow') {
-  await getButton(page, /Choose a destination/).click();
-  await getButton(page, `Connect ${platformName}`).click();
+  await pressButton(page, /Choose a destination/);
+  await pressButton(page, `Connect ${platformName}`);
   await pressConsentButton(page, decision);
   if (platformName === 'Twitch') {
     await expect(page.frameLocator('iframe').getByText('You can return to TallyCue')).toBeVisible();
-    await getButton(page, 'Close browser').click();
+    await pressButton(page, 'Close browser');
   }
 }
 
 export const pressConsentButton = (page, decision) =>
-  getButton(page.frameLocator('iframe'), decision).click();
+  pressButton(page.frameLocator('iframe'), decision);
 
 /** Connects an account, starting and ending on Home. */
 export async function connectAccount(page, platformName) {
   await answerConsent(page, platformName);
-  await getButton(page, 'Done').click();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Back');
 }
 
 /** From Home to a new live broadcast. */
 export async function startShow(page, title = 'Sunday {date}') {
-  await getButton(page, /^Go Live/).click();
+  await pressButton(page, /^Go Live/);
   await page.getByRole('textbox', {name: 'Title'}).fill(title);
-  await getButton(page, 'Create broadcast').click();
-  await getButton(page, /^Go Live/).click();
-  await expect(getVisibleText(page, 'Live')).toBeVisible();
+  await pressButton(page, 'Create broadcast');
+  await pressButton(page, /^Go Live/);
+  await expect(getShownText(page, 'Live')).toBeVisible();
 }
 
 export async function stopShow(page) {
-  await getButton(page, 'Stop').click();
-  await getButton(page, 'Stop stream').click();
+  await pressButton(page, 'Stop');
+  await pressButton(page, 'Stop stream');
 }

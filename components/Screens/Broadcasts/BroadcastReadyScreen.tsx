@@ -7,7 +7,7 @@ import {isEncoderRunning} from '../../../lib/Helpers/switcherSnapshot';
 import type {ScreenProps} from '../../App/routes';
 import {useActiveEncoder, useRecords} from '../../App/servicesContext';
 import Button from '../../Controls/Button';
-import ErrorNotice from '../../Controls/ErrorNotice';
+import Notice from '../../Controls/Notice';
 import Screen from '../../Controls/Screen';
 import Section from '../../Controls/Section';
 import StreamButton from '../Home/StreamButton';
@@ -34,7 +34,7 @@ const BroadcastReadyScreen = ({navigation, route}: ScreenProps<'BroadcastReady'>
   if (!broadcast || !destinationId) {
     return (
       <Screen>
-        <ErrorNotice errorCode="broadcastReplaced" />
+        <Notice tone="info" message={t('broadcast.replaced')} />
       </Screen>
     );
   }

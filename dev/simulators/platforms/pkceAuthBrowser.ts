@@ -15,6 +15,16 @@ async function createCodeChallenge(codeVerifier: string): Promise<string> {
     .replaceAll('=', '');
 }
 
+/** Presses a button on one of the stand-in's consent pages. Resolves with the redirect URL, if any. */
+export async function submitConsent(
+  httpClient: HttpClient,
+  url: string,
+  decision: 'allow' | 'deny',
+): Promise<string | null> {
+  const response = await sendPlatformRequest(httpClient, createFormRequest(url, {decision}));
+  return response.headers.location ?? null;
+}
+
 /**
  * Stands in for react-native-app-auth in the preview and the tests. `showConsentPage` resolves with
  * the redirect URL, or with `null` when the user closes the browser.

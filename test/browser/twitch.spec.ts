@@ -1,0 +1,33 @@
+import {expect} from '@playwright/test';
+import {setPhoneConditions, test} from '../../dev/previewFixtures';
+import {answerConsent, createEncoderSetup} from '../support/platformPages';
+import {getShownText, pressButton} from '../support/screenActions';
+
+test('connects Twitch, sends the stored key offline and goes live with the current one', async ({
+  page,
+  openApp,
+  simulation,
+}) => {
+  const {twitch, config} = simulation.platforms;
+  const storedKey = twitch.conditions.streamKey;
+  await openApp(createEncoderSetup(simulation));
+  await answerConsent(page, 'Twitch');
+  await expect(page.getByRole('heading', {name: 'Twitch connected'})).toBeVisible();
+
+  twitch.resetStreamKey();
+  await setPhoneConditions(page, {hasInternet: false});
+  await pressButton(page, 'Send to device');
+  await pressButton(page, 'Send');
+  await expect(getShownText(page, 'Sent and confirmed')).toBeVisible();
+  await expect(getShownText(page, 'The stored key was used')).toBeVisible();
+  expect(simulation.switchers.atem.getState().streamKey).toBe(storedKey);
+
+  await setPhoneConditions(page, {hasInternet: true});
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Go Live to SampleStreamer');
+  await expect(getShownText(page, 'On air')).toBeVisible();
+  expect(simulation.switchers.getEncoderOutputs()).toEqual([
+    {serverUrl: config.twitch.ingestUrl, streamKey: twitch.conditions.streamKey},
+  ]);
+  expect(await page.content()).not.toContain('TestKey');
+});
