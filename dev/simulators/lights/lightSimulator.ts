@@ -12,7 +12,7 @@ export interface LightSimulator {
   getCallCount(): number;
 }
 
-export interface Blinker {
+interface Blinker {
   startBlinking(durationMs: number): void;
   stopBlinking(): void;
   /** `null` unless it is blinking. */

@@ -6,7 +6,7 @@ const DNRGB = 4;
 const MAX_DATAGRAM_BYTES = 1472;
 const NO_TIMEOUT = 0xff;
 
-export interface WledSettings {
+interface WledSettings {
   mac: string;
   udpPort: number;
   ledCount: number;

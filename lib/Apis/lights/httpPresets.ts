@@ -9,7 +9,7 @@ type HttpPaths = Pick<LightOf<'http'>, 'callPath' | 'endPath'>;
 export type RequestPath = (path: string) => Promise<string>;
 
 /** How a call that has started ends: by the light's own timer, or by a request from the phone. */
-export type CallEnding = {durationMs: number} | {endPath: string} | null;
+type CallEnding = {durationMs: number} | {endPath: string} | null;
 
 /** What one kind of HTTP light needs beyond a 2xx status. */
 interface HttpDialect {

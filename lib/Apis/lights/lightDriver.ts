@@ -13,7 +13,7 @@ export interface DriverContext extends CallContext {
 }
 
 /** A delivered call that a second one would disturb. */
-export interface RunningCall {
+interface RunningCall {
   flashing: Flashing;
   /** Rejects unless the light is still reachable. Starts no flash. */
   verifyCall(context: DriverContext): Promise<unknown>;

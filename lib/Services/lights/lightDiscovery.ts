@@ -5,7 +5,7 @@ import type {Announcement} from '../discovery';
 
 export type LightAddress = Pick<TallyLight, 'protocol' | 'host' | 'port' | 'uniqueId'>;
 
-export interface AnnouncedLight extends LightAddress {
+interface AnnouncedLight extends LightAddress {
   /** The id of the announcement. */
   id: string;
   name: string;
