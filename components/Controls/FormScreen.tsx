@@ -74,15 +74,15 @@ const FormScreen = <Values extends FieldValues, Output>({
           <>
             <ErrorNotice errorCode={errorCode} />
             {footer}
+            {isCancellable && isPending && (
+              <Button label={t('common.cancel')} variant="secondary" onPress={cancelAction} />
+            )}
             <Button
               label={submitLabel ?? t('common.save')}
               isBusy={isPending}
               disabled={isSubmitDisabled}
               onPress={() => submitForm()}
             />
-            {isCancellable && isPending && (
-              <Button label={t('common.cancel')} variant="secondary" onPress={cancelAction} />
-            )}
           </>
         }>
         {children}
