@@ -72,14 +72,12 @@ async function runCustomShow(page, atem) {
   await pressButton(page, 'Go Live to Own server');
   await pressButton(page, 'Cut');
   await pressButton(page, 'Record');
-  await expect
-    .poll(atem.getState)
-    .toMatchObject({
-      streamKey: STREAM_KEY,
-      streamState: 'streaming',
-      recordingState: 'recording',
-      programInputId: 2,
-    });
+  await expect.poll(atem.getState).toMatchObject({
+    streamKey: STREAM_KEY,
+    streamState: 'streaming',
+    recordingState: 'recording',
+    programInputId: 2,
+  });
   await pressButton(page, 'Stop recording');
   await pressButton(page.getByRole('dialog'), 'Stop recording');
   await stopShow(page);
