@@ -64,10 +64,7 @@ export function openPresenterChannel(options: PresenterChannelOptions): Presente
     }
   }
 
-  async function sendRequest(block: Block): Promise<boolean> {
-    if (signal.aborted) {
-      throw new AppError('deviceNotConnected', `session ended before ${block.header} was sent`);
-    }
+  function sendRequest(block: Block): Promise<boolean> {
     const exchangeBlock = (): Promise<boolean> =>
       new Promise(resolve => {
         resolveRequest = resolve;
