@@ -1,3 +1,4 @@
+import {buildCommand} from '../../../dev/simulators/atem/stateCommands';
 import {
   createConnectedSwitcher,
   getOutcome,
@@ -102,6 +103,17 @@ describe('switching', () => {
     expect(getSnapshot().transition.style).toBe('mix');
   });
 
+  it('offers no DVE style on a switcher without a DVE', async () => {
+    const {connection, getSnapshot, atem} = await createConnectedSwitcher();
+    atem.broadcastCommands([buildCommand('_top', 28, [1, 14, 1, 1, 0, 1, 1, 0, 4, 0])]);
+    await jest.advanceTimersByTimeAsync(0);
+
+    const delivery = connection.sendCommand({type: 'setTransitionStyle', style: 'dve'});
+
+    expect(await getOutcome(delivery)).toBe('commandUnsupported');
+    expect(Object.keys(getSnapshot().transition.frameCountByStyle)).toEqual(['mix', 'dip', 'wipe']);
+  });
+
   it('gives the fill of an on-air keyer program tally', async () => {
     const {connection, getSnapshot} = await createConnectedSwitcher('atem', atem =>
       atem.configureDevice({keyerCount: 4}),
@@ -196,6 +208,18 @@ describe('streaming and recording', () => {
       durationSeconds: 300,
       remainingSeconds: 0,
     });
+  });
+
+  it('does not show the previous duration when a recording starts', async () => {
+    const {getSnapshot, atem} = await createConnectedSwitcher('atem', device =>
+      device.configureDevice({recordingSeconds: 90}),
+    );
+    expect(getSnapshot().recording.durationSeconds).toBe(90);
+
+    atem.broadcastCommands([buildCommand('RTMS', 4, 0, 0x03)]);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getSnapshot().recording).toMatchObject({state: 'recording', durationSeconds: 0});
   });
 
   it('stops a recording that was started at the device', async () => {

@@ -95,6 +95,17 @@ describe('commands', () => {
     ]);
   });
 
+  it('takes no round-trip sample from a repeated Open', async () => {
+    const {connection, atem} = await createConnectedSwitcher('atem', ({link}) =>
+      dropDatagrams(link, 'toDevice', 1),
+    );
+    dropDatagrams(atem.link, 'toDevice', 1, hasCut);
+
+    connection.sendCommand(CUT);
+
+    expect(await advanceUntil(() => atem.getCommandCount('DCut') > 0)).toBe(60);
+  });
+
   it('does not carry the doubled timeout of one lost cut over to the next', async () => {
     const {connection, atem} = await createConnectedSwitcher();
     const startMs = Date.now();

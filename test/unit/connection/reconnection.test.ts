@@ -166,6 +166,22 @@ describe('ATEM attempts', () => {
     expect([states, atem.getClientCount()]).toEqual([['connecting'], 1]);
   });
 
+  it('gives up on a session that stays alive but never completes its state', async () => {
+    const {atem, openConnection} = await createSwitcherFixture();
+    const corruptInitialState = bytes => {
+      const offset = bytes.indexOf('InCm');
+      if (offset !== -1 && atem.getAcceptCount() === 1) {
+        bytes.write('Lost', offset);
+      }
+      return false;
+    };
+    atem.link.setState({shouldDropDatagram: corruptInitialState});
+
+    const {states} = openConnection();
+
+    expect(await advanceUntil(() => states.at(-1) === 'connected')).toBe(10_500);
+  });
+
   it('names a lack of client slots and connects when one is freed', async () => {
     const {atem, openConnection, sentDatagrams} = await createSwitcherFixture();
     atem.configureDevice({occupiedSlotCount: 5});

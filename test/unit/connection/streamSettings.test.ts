@@ -182,6 +182,16 @@ describe('ATEM only', () => {
     expect(await advanceUntil(() => handleConfirmation.mock.calls.length > 0)).toBe(300);
   });
 
+  it('is not confirmed when the session ends between the ack and the echo', async () => {
+    const {connection, atem} = await createConnectedSwitcher();
+    atem.configureDevice({ignoresStreamSettings: true});
+    setTimeout(atem.closeSessions, 100);
+
+    expect(await waitForOutcome(connection.sendStreamSettings(STREAM_SETTINGS))).toBe(
+      'notConfirmed',
+    );
+  });
+
   it('is not confirmed from cached values while a newer report is known to be missing', async () => {
     const {connection, atem} = await createConnectedSwitcher();
     await connection.sendStreamSettings(STREAM_SETTINGS);

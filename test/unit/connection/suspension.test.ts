@@ -1,3 +1,4 @@
+import {buildDatagram, Flag} from '../../../dev/simulators/atem/datagrams';
 import {
   advanceUntil,
   createConnectedSwitcher,
@@ -45,6 +46,18 @@ describe('after a suspension that ended the session', () => {
     await jest.advanceTimersByTimeAsync(1000);
 
     expect(programIds).toEqual([null, 3]);
+  });
+
+  it('does not let a queued packet postpone the silence timeout', async () => {
+    const fixture = await createConnectedSwitcher();
+    dropDatagrams(fixture.atem.link, 'toPhone', Infinity);
+    await jest.advanceTimersByTimeAsync(1900);
+
+    stepWallClock(30_000);
+    fixture.injectDatagram(buildDatagram(Flag.ack, 0x8001, {}));
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(fixture.states.at(-1)).toBe('lost');
   });
 
   it('does not carry a cut over to the next session', async () => {
@@ -116,6 +129,16 @@ describe('after a suspension that the session survived', () => {
       1,
     ]);
   });
+});
+
+it('gives up on a cut after 2 s when the clock steps back and keepalives arrive', async () => {
+  const {connection, atem} = await createConnectedSwitcher();
+  dropDatagrams(atem.link, 'toDevice', Infinity, bytes => bytes.includes('DCut'));
+
+  const delivery = connection.sendCommand(CUT);
+  stepWallClock(-HOUR_MS);
+
+  expect(await waitForOutcome(delivery)).toBe('notConfirmed');
 });
 
 describe.each([

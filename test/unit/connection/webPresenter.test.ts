@@ -1,3 +1,4 @@
+import {waitForDelay} from '../../../lib/Helpers/timing';
 import {
   advanceUntil,
   createConnectedSwitcher,
@@ -123,6 +124,28 @@ describe('XML upload', () => {
     expect(device.getState()).toMatchObject({platformName: 'YouTube', streamKey: ''});
   });
 
+  it('waits for a device that loads the file after acknowledging it', async () => {
+    let uploadText;
+    const {connection, device} = await connectWithRewrite(text => {
+      uploadText = text.includes('<?xml') ? text : uploadText;
+      return text === uploadText ? 'STREAM XML:\n\n' : text;
+    }, 'legacy');
+    const confirmation = connection.sendStreamSettings(STREAM_SETTINGS);
+    await jest.advanceTimersByTimeAsync(450);
+
+    const name = /<name>(.*?)</.exec(uploadText)[1];
+    const platform = {
+      name,
+      urlByServer: {Primary: STREAM_SETTINGS.serverUrl},
+      qualityLevels: ['Streaming High'],
+    };
+    device.broadcastText(uploadText);
+    device.configureDevice({platformByFileName: {'TallyCue.xml': platform}});
+
+    expect(await waitForOutcome(confirmation)).toBe('resolved');
+    expect(device.getState().serverUrl).toBe(STREAM_SETTINGS.serverUrl);
+  });
+
   it('loses the confirmation when the file is removed', async () => {
     const {connection, device} = await connectPresenter(presenter =>
       presenter.setFirmware('legacy'),
@@ -137,6 +160,16 @@ describe('XML upload', () => {
 });
 
 describe('faults', () => {
+  it('reads a state that arrives before the transport has handed over the socket', async () => {
+    const {transport, network, openConnection} = await createSwitcherFixture();
+    transport.openTcpSocket = (target, options) =>
+      network.transport.openTcpSocket(target, options).finally(() => waitForDelay(10));
+
+    const {states} = openConnection('webPresenter');
+
+    expect(await advanceUntil(() => states.at(-1) === 'connected')).toBe(10);
+  });
+
   it('writes no Start into a dead connection, where TCP would deliver it late', async () => {
     const {connection, device, states} = await connectPresenter();
     device.setPlugged(false);
