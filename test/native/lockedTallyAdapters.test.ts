@@ -14,7 +14,6 @@ const TWO_PULSES = [
 
 beforeEach(() => {
   Platform.OS = 'ios';
-  jest.clearAllTimers();
 });
 
 it('stops the previous cue before it plays the next', () => {

@@ -86,10 +86,11 @@ export async function flushPromises() {
   await jest.advanceTimersByTimeAsync(0);
 }
 
-// react-native-sqlite-storage keeps the `setImmediate` that exists when it loads.
-jest.useFakeTimers({doNotFake: ['setImmediate', 'nextTick']});
-
 // In a development build, react-native-udp logs every bind and close.
 jest.spyOn(console, 'log').mockImplementation();
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  // `setImmediate` carries the native callbacks and the SQLite library's queue.
+  jest.useFakeTimers({doNotFake: ['setImmediate', 'nextTick']});
+});
