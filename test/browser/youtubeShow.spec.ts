@@ -1,7 +1,8 @@
 import {expect} from '@playwright/test';
 import {getPhoneState, test} from '../../dev/previewFixtures';
+import {createFakePlatformApi, ROUTES} from '../support/fakePlatformApi';
 import {connectAccount, createEncoderSetup, startShow, stopShow} from '../support/platformPages';
-import {getShownText, pressButton} from '../support/screenActions';
+import {getButton, getShownText, pressButton} from '../support/screenActions';
 
 const getRemoteStatuses = simulation =>
   simulation.platforms.youtube.getBroadcasts().map(({lifeCycleStatus}) => lifeCycleStatus);
@@ -19,7 +20,12 @@ test('acceptance 4: a new broadcast is ready and shows its viewer link', async (
   await pressButton(page, 'New broadcast');
   await page.getByRole('textbox', {name: 'Title'}).fill('Sunday {date}');
   await page.getByRole('radio', {name: 'Unlisted'}).click();
-  await pressButton(page, 'Create broadcast');
+  // The insert is held back, so that both taps reach the form.
+  const doubleTap = getButton(page, 'Create broadcast').dblclick();
+  createFakePlatformApi(simulation.platforms).injectFault(ROUTES.insertBroadcast, handleRequest =>
+    doubleTap.then(handleRequest),
+  );
+  await doubleTap;
 
   await expect(getShownText(page, 'Ready')).toBeVisible();
   const broadcasts = simulation.platforms.youtube.getBroadcasts();

@@ -7,7 +7,6 @@ import {useServices} from '../../App/servicesContext';
 import Button from '../../Controls/Button';
 import EmptyState from '../../Controls/EmptyState';
 import ErrorNotice from '../../Controls/ErrorNotice';
-import Notice from '../../Controls/Notice';
 import Screen from '../../Controls/Screen';
 import {useAsyncAction} from '../../Controls/useAsyncAction';
 import ConnectedScreen from './ConnectedScreen';
@@ -51,8 +50,8 @@ const ConnectPlatform = ({navigation, route}: ScreenProps<'ConnectPlatform'>) =>
       footer={
         isPending ? (
           <>
-            <Notice tone="info" isBusy title={t('platforms.waiting', names)} />
             <Button label={t('common.cancel')} variant="secondary" onPress={navigation.goBack} />
+            <Button label={t('platforms.waiting', names)} isBusy />
           </>
         ) : (
           <>

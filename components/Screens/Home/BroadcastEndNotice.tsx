@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
+import {needsBroadcastLookup} from '../../../lib/Services/stream/broadcastStatus';
 import {useActiveEncoder, useRecords, useServices} from '../../App/servicesContext';
 import ErrorNotice from '../../Controls/ErrorNotice';
 import Notice from '../../Controls/Notice';
@@ -11,21 +12,29 @@ const BroadcastEndNotice = () => {
   const {store, endBroadcast, cancelEnding} = useServices().broadcastEnding;
   const {isEnding, errorCode} = useStore(store);
   const encoderState = useActiveEncoder(({snapshot}) => snapshot.stream?.state);
-  const heldBroadcast = useBroadcastStatuses().find(({isKeyHeld}) => isKeyHeld)?.broadcast;
+  const statuses = useBroadcastStatuses();
+  const heldBroadcast = statuses.find(({isKeyHeld}) => isKeyHeld)?.broadcast;
   // A broadcast that receives video again ends through Stop, which asks first.
   const streamingBroadcast = encoderState === 'streaming' ? heldBroadcast : null;
   const broadcast = useRecords(({broadcasts}) =>
     broadcasts.find(row => row.isEndPending && row.id !== streamingBroadcast?.id),
   );
 
+  if (isEnding && (broadcast || statuses.some(needsBroadcastLookup))) {
+    const actions = [{label: t('common.cancel'), onPress: cancelEnding}];
+    return (
+      <Notice
+        tone="info"
+        isBusy
+        title={t(broadcast ? 'broadcast.ending' : 'broadcast.lookingUp')}
+        actions={actions}
+      />
+    );
+  }
   if (!broadcast) {
     return errorCode === 'broadcastLookupFailed' ? (
       <ErrorNotice errorCode={errorCode} onDismiss={cancelEnding} />
     ) : null;
-  }
-  if (isEnding) {
-    const actions = [{label: t('common.cancel'), onPress: cancelEnding}];
-    return <Notice tone="info" isBusy title={t('broadcast.ending')} actions={actions} />;
   }
   const hasStopped = encoderState === 'idle' || encoderState === 'stopping';
   return (

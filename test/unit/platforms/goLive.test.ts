@@ -172,6 +172,16 @@ it.each([
   },
 );
 
+it('warns while the encoder of a live broadcast has lost its server', async () => {
+  await app.createBroadcast();
+  await app.goLive();
+
+  app.atem.configureDevice({canReachServer: false});
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(app.getMismatch()).toBe('noVideo');
+});
+
 it('notices a broadcast that was ended in YouTube Studio', async () => {
   await app.createBroadcast();
   await app.goLive();

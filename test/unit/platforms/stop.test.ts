@@ -1,3 +1,7 @@
+import {
+  createListResponse,
+  serializeBroadcast,
+} from '../../../dev/simulators/platforms/youtubeResponses';
 import {delayResponse, FAULTS, ROUTES} from '../../support/fakePlatformApi';
 import {installFakeTimers, runUntilSettled, startStreamingApp} from '../../support/platformApp';
 
@@ -91,6 +95,20 @@ it('does not end a broadcast that was resumed while its end was being retried', 
 
   expect(app.getRemoteStatuses()).toEqual(['live']);
   expect(app.getRecords().broadcasts).toMatchObject([{isEndPending: false}]);
+});
+
+it('does not show an ended broadcast as live while YouTube’s list lags', async () => {
+  await startShow();
+  const staleList = createListResponse(
+    'liveBroadcast',
+    app.youtube.getBroadcasts().map(serializeBroadcast),
+    new URLSearchParams({part: 'snippet,status,contentDetails'}),
+  );
+  app.api.injectFault(ROUTES.listBroadcasts, () => staleList);
+
+  await app.stopStream();
+
+  expect(app.getRecords().broadcasts).toMatchObject([{state: 'complete'}]);
 });
 
 it('ends the broadcast and reports the encoder when its link is lost', async () => {
