@@ -33,6 +33,7 @@ const WebPageView = ({
       contentMode="desktop"
       userAgent={Platform.OS === 'android' ? ANDROID_DESKTOP_USER_AGENT : undefined}
       allowsInlineMediaPlayback
+      mediaCapturePermissionGrantType="deny"
       // The library hands a URL outside this list to another app.
       originWhitelist={['*']}
       // iOS also asks for frames, such as the `about:blank` frames of a sign-in page.
