@@ -3,10 +3,8 @@ import {faCheck} from '@fortawesome/free-solid-svg-icons/faCheck';
 import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import {getCallTitle} from '../../lib/Services/tally/tallyTexts';
-import {SPACING} from '../../styles/metrics';
 import {createThemedStyles} from '../../styles/theme';
 import AppText from '../Controls/AppText';
 import FlashOverlay from '../Controls/FlashOverlay';
@@ -14,11 +12,12 @@ import Icon from '../Controls/Icon';
 import Touchable from '../Controls/Touchable';
 import {useAnnouncement} from '../Controls/useAnnouncement';
 import {useServices} from './servicesContext';
+import {useBannerStyle} from './useBannerStyle';
 
 const IncomingCallBanner = () => {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {left, right} = useSafeAreaInsets();
+  const bannerStyle = useBannerStyle('call');
   const isFocused = useIsFocused();
   const {callReceiver} = useServices();
   const title = useStore(
@@ -30,13 +29,11 @@ const IncomingCallBanner = () => {
     return null;
   }
   return (
-    <Touchable
-      style={[styles.banner, {paddingLeft: left + SPACING.lg, paddingRight: right + SPACING.lg}]}
-      onPress={callReceiver.dismissCall}>
+    <Touchable style={bannerStyle} onPress={callReceiver.dismissCall}>
       <FlashOverlay style={styles.flash} />
       <Icon icon={faBell} color="onCall" size={26} />
       <View style={styles.texts}>
-        <AppText variant="heading" color="onCall" maxFontSizeMultiplier={1.4} numberOfLines={2}>
+        <AppText variant="heading" color="onCall" maxFontSizeMultiplier={1.4}>
           {title}
         </AppText>
         <AppText variant="caption" color="onCall" maxFontSizeMultiplier={1.4}>
@@ -49,13 +46,6 @@ const IncomingCallBanner = () => {
 };
 
 const useStyles = createThemedStyles(colors => ({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.sm,
-    backgroundColor: colors.call,
-  },
   flash: {backgroundColor: colors.callFlash},
   texts: {flex: 1},
 }));

@@ -1,16 +1,10 @@
 import {expect} from '@playwright/test';
 import {getPhoneState, test} from '../../dev/previewFixtures';
 import {selectHapticNames} from '../support/phoneFeedback';
-import {
-  callAnnouncedPhone,
-  expectCues,
-  expectTally,
-  holdUntilVisible,
-  openTab,
-} from '../support/tallyPage';
+import {getButton, getShownText, openTab, pressButton} from '../support/screenActions';
+import {callAnnouncedPhone, expectCues, expectTally, holdUntilVisible} from '../support/tallyPage';
 
-const getCallArea = (page, name) => page.getByRole('button', {name: `Call ${name}`, exact: true});
-const getExactText = (page, text) => page.getByText(text, {exact: true});
+const getCallArea = (page, name) => getButton(page, `Call ${name}`);
 
 test('acceptance 11: a long press calls the assigned light and shows "Called"', async ({
   page,
@@ -24,7 +18,7 @@ test('acceptance 11: a long press calls the assigned light and shows "Called"', 
     /Hold anywhere to call.*TallyCue light.*Reachable/,
   );
 
-  await holdUntilVisible(getCallArea(page, 'TallyCue light'), getExactText(page, 'Called'));
+  await holdUntilVisible(getCallArea(page, 'TallyCue light'), getShownText(page, 'Called'));
 
   await expect
     .poll(async () => selectHapticNames(await getPhoneState(page)))
@@ -42,14 +36,14 @@ test('keeps the tally live while an unplugged light is called, and retries', asy
   await openApp({preferences: {tallyInputId: 1}, records: () => ({lights: [tallyCue.light]})});
   await openTab(page, 'Tally');
 
-  await holdUntilVisible(getCallArea(page, 'TallyCue light'), getExactText(page, 'Calling…'));
+  await holdUntilVisible(getCallArea(page, 'TallyCue light'), getShownText(page, 'Calling…'));
   simulation.switchers.atem.pressCut();
   await expectTally(page, 'Preview');
   await expect(page.getByRole('status')).toHaveText(/Light unreachable.*No answer/);
   tallyCue.link.setState({isPlugged: true});
-  await page.getByRole('button', {name: 'Retry'}).click();
+  await pressButton(page, 'Retry');
 
-  await expect(getExactText(page, 'Called')).toBeVisible();
+  await expect(getShownText(page, 'Called')).toBeVisible();
   expect(tallyCue.getCallCount()).toBe(1);
 });
 
@@ -69,13 +63,13 @@ test('offers to add a light, and remembers the one that a tap chooses, without a
     getCallArea(page, 'a light'),
     page.getByRole('button', {name: 'Add a light'}),
   );
-  await page.getByRole('button', {name: 'Close'}).click();
+  await pressButton(page, 'Close');
 
   await page.getByRole('radio', {name: 'TSL display'}).click();
   await expect(page.getByRole('radio', {name: 'TSL display'})).toBeChecked();
   await page.reload();
   await openTab(page, 'Tally');
-  await holdUntilVisible(getCallArea(page, 'TSL display'), getExactText(page, 'Call sent'));
+  await holdUntilVisible(getCallArea(page, 'TSL display'), getShownText(page, 'Call sent'));
 
   await expect(page.getByText('This kind of light cannot confirm')).toBeVisible();
   await expect.poll(tsl.getCallCount).toBe(1);
@@ -86,29 +80,32 @@ test('one phone calls a second, whose user answers "Seen"', async ({page, contex
   const receiver = await context.newPage();
   await openApp({page: receiver, phoneNumber: 2, system: 'android'});
   await openTab(receiver, 'Tally');
-  await receiver.getByRole('button', {name: 'Tally options'}).click();
+  await pressButton(receiver, 'Tally options');
   await receiver.getByRole('switch', {name: 'Receive calls'}).click();
   await receiver.getByRole('textbox', {name: 'Name'}).fill('  Stage  left ');
-  await receiver.getByRole('button', {name: 'Save'}).click();
-  await receiver.getByRole('button', {name: 'Back'}).click();
+  await pressButton(receiver, 'Save');
+  await pressButton(receiver, 'Back');
   await openTab(receiver, 'Switcher');
   const cutButton = receiver.getByRole('button', {name: 'Cut', exact: true});
   const expectedCutBox = await cutButton.boundingBox();
 
+  // Chromium throttles the frames of a background tab, which slows every click.
+  await page.bringToFront();
   await openApp({preferences: {phoneName: 'Director'}});
   await openTab(page, 'Tally');
   const addButton = page.getByRole('button', {name: 'Add a light'});
   await holdUntilVisible(getCallArea(page, 'a light'), addButton);
   await addButton.click();
   await page.getByRole('button', {name: 'Stage left'}).click();
-  await page.getByRole('button', {name: 'Save'}).click();
-  await page.getByRole('button', {name: 'Back'}).click();
-  await holdUntilVisible(getCallArea(page, 'Stage left'), getExactText(page, 'Called'));
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Back');
+  await holdUntilVisible(getCallArea(page, 'Stage left'), getShownText(page, 'Called'));
 
+  await receiver.bringToFront();
   await expectCues(receiver, 'call');
   expect(await cutButton.boundingBox()).toEqual(expectedCutBox);
   await receiver.getByRole('button', {name: 'Call from Director'}).click();
-  await expect(getExactText(page, 'Seen')).toBeVisible();
+  await expect(getShownText(page, 'Seen')).toBeVisible();
   await expect(receiver.getByText('Call from Director')).toHaveCount(0);
 });
 

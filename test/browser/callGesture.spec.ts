@@ -1,7 +1,8 @@
 import {expect} from '@playwright/test';
 import {getPhoneState, test} from '../../dev/previewFixtures';
 import {selectHapticNames} from '../support/phoneFeedback';
-import {createTouchScreen, getCenter, openTab} from '../support/tallyPage';
+import {openTab} from '../support/screenActions';
+import {createTouchScreen, getCenter} from '../support/tallyPage';
 
 test.use({hasTouch: true});
 

@@ -1,12 +1,7 @@
 import {expect} from '@playwright/test';
 import {setPhoneConditions, test} from '../../dev/previewFixtures';
-import {
-  callAnnouncedPhone,
-  CSS_COLOR_BY_WORD,
-  expectCues,
-  expectTally,
-  openTab,
-} from '../support/tallyPage';
+import {openTab} from '../support/screenActions';
+import {callAnnouncedPhone, CSS_COLOR_BY_WORD, expectCues, expectTally} from '../support/tallyPage';
 
 test('acceptance 7: input 2 goes to program while locked, with sound, vibration and red', async ({
   page,

@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 import {getPhoneState, setPhoneConditions, test} from '../../dev/previewFixtures';
-import {openTab} from '../support/tallyPage';
+import {openTab} from '../support/screenActions';
 
 test('shows a denied local network permission on each device tab until it is granted', async ({
   page,

@@ -1,6 +1,7 @@
 import {expect} from '@playwright/test';
 import {getPhoneState, test} from '../../dev/previewFixtures';
-import {expectCues, expectTally, openTab} from '../support/tallyPage';
+import {openTab} from '../support/screenActions';
+import {expectCues, expectTally} from '../support/tallyPage';
 
 test('follows the chosen input through a lost link, and keeps the choices', async ({
   page,

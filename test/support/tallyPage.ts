@@ -12,8 +12,6 @@ export const CSS_COLOR_BY_WORD = {
   Unknown: 'rgb(27, 18, 48)',
 };
 
-export const openTab = (page: Page, name: string) => page.getByRole('tab', {name}).click();
-
 export async function expectTally(page: Page, word: keyof typeof CSS_COLOR_BY_WORD) {
   await expect(page.getByRole('heading', {name: word, exact: true})).toBeVisible();
   const background = page.getByTestId('tally-color').last();

@@ -36,7 +36,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.panel,
     backgroundColor: colors.brand,
   },
-  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 340, gap: SPACING.xs, paddingBottom: SPACING.md},
+  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 340, gap: SPACING.xs, paddingVertical: SPACING.sm},
   text: {textAlign: 'center'},
 }));
 

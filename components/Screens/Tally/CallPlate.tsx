@@ -47,7 +47,7 @@ const CallPlate = ({icon, title, subtitle, detail, palette, children, onRetry}: 
             {title}
           </AppText>
           <View style={styles.subtitleRow}>
-            <AppText numberOfLines={1} style={styles.subtitle} {...textProps}>
+            <AppText style={styles.subtitle} {...textProps}>
               {subtitle}
             </AppText>
             {children}
@@ -87,7 +87,12 @@ const styles = StyleSheet.create({
   },
   plateWithRetry: {paddingRight: RETRY_WIDTH + 2 * SPACING.sm},
   texts: {flex: 1},
-  subtitleRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  subtitleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
   subtitle: {flexShrink: 1},
   retry: {
     position: 'absolute',

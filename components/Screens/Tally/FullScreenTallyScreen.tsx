@@ -1,15 +1,14 @@
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../../../styles/theme';
-import IncomingCallBanner from '../../App/IncomingCallBanner';
+import {renderWithBanners} from '../../App/screenLayout';
 import TallyArea from './TallyArea';
 
 const FullScreenTallyScreen = () => {
   const styles = useStyles();
   return (
     <View style={[styles.screen, {paddingTop: useSafeAreaInsets().top}]}>
-      <IncomingCallBanner />
-      <TallyArea isFullScreen />
+      {renderWithBanners({children: <TallyArea isFullScreen />})}
     </View>
   );
 };

@@ -23,7 +23,7 @@ const IncomingCallFrame = () => {
 };
 
 const useStyles = createThemedStyles(colors => ({
-  frame: {borderWidth: SPACING.md, borderTopWidth: 0, borderColor: colors.call},
+  frame: {borderWidth: SPACING.sm, borderTopWidth: 0, borderColor: colors.call},
   flash: {borderColor: colors.callFlash},
 }));
 

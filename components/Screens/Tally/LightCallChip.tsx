@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {RADIUS, SIZES, SPACING} from '../../../styles/metrics';
+import {SIZES, SPACING} from '../../../styles/metrics';
 import {useColors} from '../../../styles/theme';
 import type {TallyLight} from '../../../types/lights';
 import AppText from '../../Controls/AppText';
@@ -9,31 +9,35 @@ import LongPressArea from '../../Controls/LongPressArea';
 import {useCallLight, useCallProgress} from './useLightCall';
 
 const RING_SIZE = 104;
+const BASE_WIDTH = 52;
+const MEAN_CHARACTER_WIDTH = 8.5;
 const IDLE_PALETTE = {surface: 'surface', content: 'text'} as const;
 
 interface LightCallChipProps {
   light: TallyLight;
 }
 
-/** Rounded, so that it is not mistaken for a program or preview key. Its width ignores its text. */
+/** Rounded, so that it is not mistaken for a program or preview key. */
 const LightCallChip = ({light}: LightCallChipProps) => {
   const {t} = useTranslation();
   const colors = useColors();
   const callLight = useCallLight();
   const {title, icon, palette} = useCallProgress(light);
   const {surface, content} = palette ?? IDLE_PALETTE;
+  // Independent of the status text, so that a result does not push other chips aside.
+  const width = BASE_WIDTH + light.name.length * MEAN_CHARACTER_WIDTH;
   return (
     <LongPressArea
       isInScrollView
       label={t('call.action', {name: light.name})}
       hint={title}
       ringSize={RING_SIZE}
-      style={[styles.chip, {backgroundColor: colors[surface], borderColor: colors.outline}]}
+      style={[styles.chip, {width, backgroundColor: colors[surface], borderColor: colors.outline}]}
       onLongPress={() => callLight(light.id)}>
       <View aria-hidden style={styles.content}>
         <Icon icon={icon} color={content} size={16} />
         <View style={styles.texts}>
-          <AppText variant="label" color={content} numberOfLines={1}>
+          <AppText variant="label" color={content}>
             {light.name}
           </AppText>
           {title ? (
@@ -48,13 +52,14 @@ const LightCallChip = ({light}: LightCallChipProps) => {
 };
 
 const styles = StyleSheet.create({
-  chip: {flexGrow: 1, flexBasis: 136, maxWidth: 240, borderWidth: 1, borderRadius: RADIUS.round},
+  chip: {minWidth: 140, maxWidth: '100%', borderWidth: 1, borderRadius: SIZES.touchTarget / 2},
   content: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     minHeight: SIZES.touchTarget,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     pointerEvents: 'none',
   },
   texts: {flex: 1},

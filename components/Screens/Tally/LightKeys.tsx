@@ -30,7 +30,6 @@ const LightKeys = ({selectedLightId}: LightKeysProps) => {
         horizontal
         role="radiogroup"
         aria-label={t('call.lightChoice')}
-        showsHorizontalScrollIndicator={false}
         style={styles.list}
         contentContainerStyle={styles.keys}>
         {lights.map(({id, name}) => {
@@ -46,7 +45,6 @@ const LightKeys = ({selectedLightId}: LightKeysProps) => {
                 variant="label"
                 color={isSelected ? 'brand' : 'onHeader'}
                 maxFontSizeMultiplier={1.4}
-                numberOfLines={1}
                 style={styles.name}>
                 {name}
               </AppText>
@@ -70,7 +68,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.scrim,
   },
   selectedKey: {backgroundColor: colors.onHeader},
-  name: {maxWidth: 150},
+  name: {maxWidth: 200, textAlign: 'center'},
 }));
 
 export default LightKeys;

@@ -27,11 +27,7 @@ const TallyInputKey = ({isReadOnly}: TallyInputKeyProps) => {
   const isLongName = inputName !== null && inputName.length > MAX_TITLE_LENGTH;
   const color = inputName ? 'onHeader' : 'brand';
   const title = (
-    <AppText
-      variant={isLongName ? 'heading' : 'title'}
-      color={color}
-      numberOfLines={1}
-      style={styles.title}>
+    <AppText variant={isLongName ? 'heading' : 'title'} color={color} style={styles.title}>
       {inputName ?? t('tally.chooseInput')}
     </AppText>
   );

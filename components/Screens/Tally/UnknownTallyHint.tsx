@@ -36,7 +36,7 @@ const UnknownTallyHint = ({hasControls}: UnknownTallyHintProps) => {
           {t(`tally.unknownCause.${unknownCause}`)}
         </AppText>
       </View>
-      {hasControls && unknownCause === 'noSwitcher' && (
+      {hasControls && (unknownCause === 'noSwitcher' || unknownCause === 'encoderOnly') && (
         <Button
           label={t('tally.chooseSwitcher')}
           variant="secondary"

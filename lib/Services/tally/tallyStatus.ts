@@ -8,6 +8,7 @@ import type {LockedTallyService} from './lockedTally';
 
 export type UnknownTallyCause =
   | 'noSwitcher'
+  | 'encoderOnly'
   | 'noFreeSlot'
   | 'searching'
   | 'lost'
@@ -32,7 +33,7 @@ function getUnknownCause(
   inputId: number | null,
 ): UnknownTallyCause | null {
   if (switcher?.protocol !== 'atem') {
-    return 'noSwitcher';
+    return switcher ? 'encoderOnly' : 'noSwitcher';
   }
   if (snapshot.connectionState !== 'connected') {
     return snapshot.connectionFault ?? (snapshot.connectionState === 'lost' ? 'lost' : 'searching');

@@ -179,3 +179,15 @@ it.each([
 
   expect(services.tallyStatus.getState()).toMatchObject({tallyState: 'unknown', unknownCause});
 });
+
+it('says that a Web Presenter has no tally, without an alert', async () => {
+  const {services, simulation, getCueEvents} = await startTallyApp();
+  const {host, port} = simulation.switchers.webPresenter;
+
+  await services.switchers.saveSwitcher({address: {host, port}}, new AbortController().signal);
+  await services.switchers.selectSwitcher(services.records.store.getState().switchers[1].id);
+  await advanceTime(1000);
+
+  expect(services.tallyStatus.getState().unknownCause).toBe('encoderOnly');
+  expect(getCueEvents()).toEqual([]);
+});
