@@ -11,8 +11,7 @@ import {createStreamServices, type StreamServices} from './stream/streamServices
 import {createTallyServices, type TallyServices} from './tally/tallyServices';
 
 /** Adapters that screens use directly, because no rule applies to them. */
-interface ScreenAdapters
-  extends Pick<SystemAdapters, 'links' | 'clipboard' | 'shareSheet' | 'keepAwake'> {
+interface ScreenAdapters extends Pick<SystemAdapters, 'links' | 'clipboard' | 'shareSheet'> {
   views: ViewAdapters;
 }
 
@@ -26,7 +25,7 @@ export type AppServices = CoreServices &
 
 /** Wires the services. Nothing is read or sent before `lifecycle.startApp`. */
 export function createAppServices(adapters: Adapters, config: AppConfig): AppServices {
-  const {links, clipboard, shareSheet, keepAwake} = adapters.system;
+  const {links, clipboard, shareSheet} = adapters.system;
   const core = createCoreServices(adapters, config);
   const base = {...core, ...createDeviceServices(adapters, core)};
   const lights = createLightServices(adapters, base);
@@ -43,7 +42,6 @@ export function createAppServices(adapters: Adapters, config: AppConfig): AppSer
     links,
     clipboard,
     shareSheet,
-    keepAwake,
     views: adapters.views,
   };
 }

@@ -14,11 +14,14 @@ const KeyCaptureHost = ({children}: KeyCaptureHostProps) => {
   const isVisible = page?.isVisible ?? false;
   return (
     <>
-      <View aria-hidden={isVisible} style={styles.content}>
+      <View collapsable={false} aria-hidden={isVisible} style={styles.content}>
         {children}
       </View>
       {page && (
-        <View aria-hidden={!isVisible} style={[styles.browser, !isVisible && styles.hiddenBrowser]}>
+        <View
+          collapsable={false}
+          aria-hidden={!isVisible}
+          style={[styles.browser, !isVisible && styles.hiddenBrowser]}>
           <CaptureBrowser page={page} />
         </View>
       )}

@@ -10,9 +10,10 @@ import DestinationRow, {type DestinationRowHandlers} from './DestinationRow';
 
 const DraggedIdContext = createContext<string | null>(null);
 
-/** Draws the dragged row above its neighbours. */
+/** Draws the dragged row on top. A collapsed view would be re-parented then, ending the gesture. */
 const ListCell = ({item, style, onLayout, children}: CellRendererProps<Destination>) => (
   <View
+    collapsable={false}
     onLayout={onLayout}
     style={[style, useContext(DraggedIdContext) === item.id && styles.draggedCell]}>
     {children}

@@ -59,7 +59,12 @@ const styles = StyleSheet.create({
   settings: {gap: SPACING.xs},
   rate: {flexDirection: 'row', gap: SPACING.xs},
   rateKey: {maxWidth: SIZES.primaryTarget},
-  rateValue: {flex: 2, alignItems: 'center', justifyContent: 'center'},
+  rateValue: {
+    flex: 2,
+    minWidth: SIZES.primaryTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });
 
 export default TransitionSettings;
