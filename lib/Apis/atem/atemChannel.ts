@@ -125,6 +125,10 @@ export function openAtemChannel(options: AtemChannelOptions): AtemChannel {
   /** Each step can close the channel, which sets `socket` to `null`. */
   function handleSessionPacket(packet: Packet): void {
     const payloads = packet.flags & PacketFlag.ackRequest ? receivePayload(packet) : [];
+    // A retransmission that is new to this side proves a loss. A slow link causes only duplicates.
+    if (packet.flags & PacketFlag.retransmit && payloads.length > 0) {
+      sender.reportLoss();
+    }
     if (packet.flags & PacketFlag.ack) {
       sender.handleAck(packet.ackId);
     }

@@ -3,11 +3,16 @@ import {COMMAND_TIMEOUT_MS} from '../switcherSession';
 import {getIdDistance, ID_MASK, PacketFlag} from './packet';
 import type {RetransmissionTimeout} from './retransmissionTimeout';
 
+/** Separates the copy from its original, since losses come in bursts. */
+const EARLY_COPY_DELAY_MS = 10;
+const LOSS_MEMORY_MS = 30_000;
+
 interface PendingPacket {
   packetId: number;
   payload: Uint8Array;
   firstSentAtMs: number;
   isRetransmitted: boolean;
+  earlyCopyTimer?: ReturnType<typeof setTimeout>;
   resolve(): void;
   reject(error: AppError): void;
 }
@@ -23,6 +28,8 @@ interface ReliableSenderOptions {
 export interface ReliableSender {
   /** Resolves when the switcher acknowledges the packet. */
   sendPayload(payload: Uint8Array): Promise<void>;
+  /** For `LOSS_MEMORY_MS`, each unacknowledged packet is copied once without waiting a round trip. */
+  reportLoss(): void;
   handleAck(ackId: number): void;
   handleRetransmitRequest(fromId: number): void;
   rejectPendingPackets(): void;
@@ -32,6 +39,7 @@ export function createReliableSender(options: ReliableSenderOptions): ReliableSe
   const {timeout, getTimeMs, transmitPacket, onExpiry} = options;
   const pendingPackets: PendingPacket[] = [];
   let nextPacketId = 1;
+  let lastLossAtMs = -Infinity;
   let lastRequestedId: number | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -43,6 +51,12 @@ export function createReliableSender(options: ReliableSenderOptions): ReliableSe
   function findPendingIndex(packetId: number): number {
     const index = getIdDistance(nextPacketId - pendingPackets.length, packetId);
     return index < pendingPackets.length ? index : -1;
+  }
+
+  function removePackets(packetCount: number): PendingPacket[] {
+    const packets = pendingPackets.splice(0, packetCount);
+    packets.forEach(packet => clearTimeout(packet.earlyCopyTimer));
+    return packets;
   }
 
   function restartTimer(): void {
@@ -70,28 +84,41 @@ export function createReliableSender(options: ReliableSenderOptions): ReliableSe
     restartTimer();
   }
 
+  /** The packet still gives a round-trip sample, which is at most `EARLY_COPY_DELAY_MS` too long. */
+  function transmitEarlyCopy(packet: PendingPacket): void {
+    if (getRemainingMs() > 0) {
+      transmitPacket(PacketFlag.ackRequest | PacketFlag.retransmit, packet);
+    }
+  }
+
   return {
     sendPayload: payload =>
       new Promise((resolve, reject) => {
-        const packetId = nextPacketId;
-        const firstSentAtMs = getTimeMs();
-        nextPacketId = (packetId + 1) & ID_MASK;
-        pendingPackets.push({
-          packetId,
+        const packet: PendingPacket = {
+          packetId: nextPacketId,
           payload,
-          firstSentAtMs,
+          firstSentAtMs: getTimeMs(),
           isRetransmitted: false,
           resolve,
           reject,
-        });
-        transmitPacket(PacketFlag.ackRequest, {packetId, payload});
+        };
+        nextPacketId = (nextPacketId + 1) & ID_MASK;
+        pendingPackets.push(packet);
+        if (packet.firstSentAtMs - lastLossAtMs < LOSS_MEMORY_MS) {
+          packet.earlyCopyTimer = setTimeout(() => transmitEarlyCopy(packet), EARLY_COPY_DELAY_MS);
+        }
+        transmitPacket(PacketFlag.ackRequest, packet);
         if (pendingPackets.length === 1) {
           restartTimer();
         }
       }),
 
+    reportLoss() {
+      lastLossAtMs = getTimeMs();
+    },
+
     handleAck(ackId) {
-      const packets = pendingPackets.splice(0, findPendingIndex(ackId) + 1);
+      const packets = removePackets(findPendingIndex(ackId) + 1);
       if (packets.length === 0) {
         return;
       }
@@ -117,7 +144,7 @@ export function createReliableSender(options: ReliableSenderOptions): ReliableSe
 
     rejectPendingPackets() {
       clearTimeout(timer);
-      for (const {packetId, reject} of pendingPackets.splice(0)) {
+      for (const {packetId, reject} of removePackets(pendingPackets.length)) {
         reject(new AppError('notConfirmed', `session ended before the ack of packet ${packetId}`));
       }
     },
