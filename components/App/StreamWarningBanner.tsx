@@ -1,21 +1,18 @@
 import {faTriangleExclamation} from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
-import {SPACING} from '../../styles/metrics';
-import {createThemedStyles} from '../../styles/theme';
 import AppText from '../Controls/AppText';
 import Icon from '../Controls/Icon';
 import {useAnnouncement} from '../Controls/useAnnouncement';
 import {useBroadcastMismatch} from '../Screens/Home/useBroadcastStatus';
 import {useServices} from './servicesContext';
+import {useBannerStyle} from './useBannerStyle';
 
 const StreamWarningBanner = () => {
   const {t} = useTranslation();
-  const styles = useStyles();
-  const {left, right} = useSafeAreaInsets();
+  const bannerStyle = useBannerStyle('warningSurface');
   const isFocused = useIsFocused();
   const isEnding = useStore(useServices().broadcastEnding.store, state => state.isEnding);
   const hasStopped = useBroadcastMismatch('encoderStopped') !== null;
@@ -29,9 +26,7 @@ const StreamWarningBanner = () => {
     return null;
   }
   return (
-    <View
-      role="alert"
-      style={[styles.banner, {paddingLeft: left + SPACING.lg, paddingRight: right + SPACING.lg}]}>
+    <View role="alert" style={bannerStyle}>
       <Icon icon={faTriangleExclamation} color="warning" size={22} />
       <AppText variant="label" color="warning" maxFontSizeMultiplier={1.4} style={styles.message}>
         {message}
@@ -40,15 +35,8 @@ const StreamWarningBanner = () => {
   );
 };
 
-const useStyles = createThemedStyles(colors => ({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.sm,
-    backgroundColor: colors.warningSurface,
-  },
+const styles = StyleSheet.create({
   message: {flex: 1},
-}));
+});
 
 export default StreamWarningBanner;

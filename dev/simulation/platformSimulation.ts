@@ -1,6 +1,7 @@
 import type {AppConfig} from '../../types/config';
 import type {Ingest} from '../../types/platforms';
 import type {SimulatorHost} from '../network/simulatorHost';
+import {createButton, createSwitch} from '../simulators/devicePanel';
 import {
   createPlatformConfig,
   createPlatformSimulator,
@@ -24,16 +25,12 @@ export interface PlatformSimulation extends SimulationPart, PlatformSimulator {
   config: Pick<AppConfig, 'youtube' | 'twitch'>;
 }
 
-function createButton(label: string, runAction: () => void): PanelControl {
-  return {label, type: 'button', runAction};
-}
-
-function createSwitch<Name extends string>(
+function createFlagSwitch<Name extends string>(
   label: string,
   flags: Record<NoInfer<Name>, boolean>,
   name: Name,
 ): PanelControl {
-  return {label, type: 'switch', isOn: flags[name], runAction: () => (flags[name] = !flags[name])};
+  return createSwitch(label, flags[name], isOn => (flags[name] = isOn));
 }
 
 function createTokenControls(issuer: TokenIssuer): PanelControl[] {
@@ -62,9 +59,9 @@ function createYouTubeCard({youtube, requestLog}: PlatformSimulator): PanelCard 
     ],
     controlRows: [
       [
-        createSwitch('Has a channel', conditions, 'hasChannel'),
-        createSwitch('Live streaming enabled', conditions, 'isLiveStreamingEnabled'),
-        createSwitch('Quota used up', conditions, 'isQuotaExceeded'),
+        createFlagSwitch('Has a channel', conditions, 'hasChannel'),
+        createFlagSwitch('Live streaming enabled', conditions, 'isLiveStreamingEnabled'),
+        createFlagSwitch('Quota used up', conditions, 'isQuotaExceeded'),
       ],
       [
         createButton('Schedule in Studio', () =>
@@ -86,7 +83,7 @@ function createTwitchCard({twitch}: PlatformSimulator, isLive: boolean): PanelCa
     statusLines: [isLive ? 'The channel is receiving video.' : 'The channel is offline.'],
     controlRows: [
       [
-        createSwitch('Account may stream', twitch.conditions, 'isSetupComplete'),
+        createFlagSwitch('Account may stream', twitch.conditions, 'isSetupComplete'),
         createButton('Reset stream key', twitch.resetStreamKey),
       ],
       createTokenControls(twitch.issuer),
@@ -95,12 +92,12 @@ function createTwitchCard({twitch}: PlatformSimulator, isLive: boolean): PanelCa
 }
 
 function createFaultCard({network}: PlatformSimulator): PanelCard {
-  const createFaultSwitch = (label: string, fault: Interceptor): PanelControl => ({
-    label,
-    type: 'switch',
-    isOn: network.interceptor === fault,
-    runAction: () => (network.interceptor = network.interceptor === fault ? null : fault),
-  });
+  const createFaultSwitch = (label: string, fault: Interceptor): PanelControl =>
+    createSwitch(
+      label,
+      network.interceptor === fault,
+      isOn => (network.interceptor = isOn ? fault : null),
+    );
   return {
     ...CARD_DEFAULTS,
     title: 'Platform faults',

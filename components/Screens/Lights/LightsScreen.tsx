@@ -9,13 +9,14 @@ import Button from '../../Controls/Button';
 import EmptyState from '../../Controls/EmptyState';
 import Screen from '../../Controls/Screen';
 import Section from '../../Controls/Section';
+import {useIncrementalList} from '../../Controls/useIncrementalList';
 import DiscoveredLights from './DiscoveredLights';
 import SavedLightRow from './SavedLightRow';
 
 const LightsScreen = ({navigation, route}: ScreenProps<'Lights'>) => {
   const {t} = useTranslation();
   const {inputId} = route.params;
-  const lights = useRecords(records => records.lights);
+  const lights = useIncrementalList(useRecords(records => records.lights));
   useFocusEffect(useServices().lightReachability.startProbing);
   return (
     <Screen

@@ -4,12 +4,13 @@ import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../../../styles/metrics';
 import {useRecords} from '../../App/servicesContext';
 import Section from '../../Controls/Section';
+import {useIncrementalList} from '../../Controls/useIncrementalList';
 import CallDetailNotice from '../Tally/CallDetailNotice';
 import LightCallChip from '../Tally/LightCallChip';
 
 const LightCallChips = () => {
   const {t} = useTranslation();
-  const lights = useRecords(records => records.lights);
+  const lights = useIncrementalList(useRecords(records => records.lights));
   if (lights.length === 0) {
     return null;
   }
