@@ -35,8 +35,13 @@ export function startFlashing({
     }
   }
 
+  async function runSequence(): Promise<void> {
+    await runPhases().catch(() => (remainingPhaseCount = 0));
+    await restoreLight();
+  }
+
   return {
-    finished: runPhases().catch(ignoreError).then(restoreLight).then(ignoreError, ignoreError),
+    finished: runSequence().catch(ignoreError),
     joinFlashing() {
       const isRunning = remainingPhaseCount > 0;
       remainingPhaseCount = isRunning ? PHASE_COUNT : 0;

@@ -9,7 +9,7 @@ import {
   TASMOTA_PATH_PREFIX,
   type RequestPath,
 } from './httpPresets';
-import {readPassword, UnreachableError, type DriverContext, type LightDriver} from './lightDriver';
+import {readPassword, type DriverContext, type LightDriver} from './lightDriver';
 import {getSuccessBody, sendGetRequest} from './lightHttp';
 
 type HttpLight = LightOf<'http'>;
@@ -90,8 +90,8 @@ export const httpDriver: LightDriver<HttpLight> = {
     const preset = detectHttpPreset(light);
     const {requestPath, requestFollowUp} = await createRequesters(light, context);
     const ending = await HTTP_DIALECTS[preset].startCall(light, requestPath).catch(error => {
-      // Without a readable response, the request may still have switched the light on.
-      if (light.endPath && !(error instanceof UnreachableError)) {
+      // The request may have switched the light on whatever its response, a redirect for example.
+      if (light.endPath) {
         requestFollowUp(light.endPath).catch(ignoreError);
       }
       throw error;

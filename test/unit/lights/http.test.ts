@@ -50,10 +50,11 @@ describe('custom paths', () => {
     [401, 'wrongLogin'],
     [404, 'wrongProtocol'],
     [500, 'refused'],
-  ])('reports status %d as %s', async (status, cause) => {
-    const {light} = await mountHttpLight(CUSTOM_PATHS, () => ({status}));
+  ])('reports status %d as %s, but ends the call', async (status, cause) => {
+    const {light, paths} = await mountHttpLight(CUSTOM_PATHS, () => ({status}));
 
     expect(await fixture.callLight(light)).toEqual(createUnreachableResult(cause));
+    expect(paths).toEqual(['/on', '/off']);
   });
 
   it.each([
@@ -121,6 +122,22 @@ it('flashes the operator LED of a Tally-MA and clears it last', async () => {
   expect(await recordLampColors({getLampColor: () => color}, 4000)).toEqual(
     Array(6).fill(['ffffff', '000000']).flat(),
   );
+});
+
+it('flashes a Tally-MA again for a call that follows an interrupted sequence', async () => {
+  let isBusy = false;
+  const {light, paths} = await mountHttpLight(PRESET_PATHS.tallyMa, () => ({
+    status: isBusy ? 503 : 200,
+  }));
+  await fixture.callLight(light);
+  isBusy = true;
+  await jest.advanceTimersByTimeAsync(300);
+  isBusy = false;
+  paths.length = 0;
+
+  expect(await fixture.callLight(light)).toEqual({status: 'confirmed'});
+
+  expect(paths).toContain(light.callPath);
 });
 
 describe.each(['tasmota', 'shelly'])('%s preset', preset => {
