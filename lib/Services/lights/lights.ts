@@ -20,7 +20,7 @@ import {
 } from './lightDiscovery';
 import type {LightSettings} from './lightFormSchema';
 import {getLightFormValues, type LightFormValues} from './lightFormValues';
-import {getInputKey} from './lightSelection';
+import {getInputKey, selectLightForInput} from './lightSelection';
 
 /** What a form starts from: a saved light, an announced one, or nothing. */
 export interface LightDraft {
@@ -107,7 +107,13 @@ export function createLightService({
         lights: upsertRow(lights, createLight(draft, settings, addSecret)),
       }));
       const {requestingInputId} = draft;
-      if (requestingInputId !== undefined && [requestingInputId, null].includes(settings.input)) {
+      const {lights} = records.store.getState();
+      const {lightIdByInput} = preferences.store.getState();
+      if (
+        settings.input === null &&
+        requestingInputId !== undefined &&
+        !selectLightForInput(lights, lightIdByInput, requestingInputId)
+      ) {
         await chooseLight(requestingInputId, draft.lightId);
       }
     },

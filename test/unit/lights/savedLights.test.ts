@@ -25,6 +25,11 @@ const readFile = fileName => readFileText(app.files, fileName);
 const getLights = () => app.services.records.store.getState().lights;
 const callLight = lightId => runUntilSettled(app.services.lightCalls.callLight(lightId));
 
+function selectLightId(inputId) {
+  const {lightIdByInput} = app.services.preferences.store.getState();
+  return selectLightForInput(getLights(), lightIdByInput, inputId)?.id;
+}
+
 async function submitForm(source, changes = {}) {
   const draft = await app.services.lights.loadDraft(source);
   await app.services.lights.saveLight(draft, lightFormSchema.parse({...draft.values, ...changes}));
@@ -75,12 +80,6 @@ it('keeps a pasted password in the keychain only, through an edit, until the lig
 });
 
 it('selects the chosen light for an input, and the assigned one after that is deleted', async () => {
-  const selectLightId = inputId =>
-    selectLightForInput(
-      getLights(),
-      app.services.preferences.store.getState().lightIdByInput,
-      inputId,
-    )?.id;
   const cameraId = await submitForm({inputId: 2}, {name: 'Camera', host: '192.0.2.71'});
   const directorId = await submitForm(
     {inputId: 3},
@@ -94,6 +93,17 @@ it('selects the chosen light for an input, and the assigned one after that is de
 
   await app.services.lights.deleteLight(directorId);
   expect([2, 3].map(selectLightId)).toEqual([cameraId, undefined]);
+});
+
+it('follows the assigned input of lights that were added from the Tally screen', async () => {
+  const cameraId = await submitForm({inputId: 2}, {name: 'Camera', host: '192.0.2.71'});
+  await submitForm({inputId: 2}, {name: 'Director', host: '192.0.2.72', input: null});
+  expect(selectLightId(2)).toBe(cameraId);
+
+  await submitForm({lightId: cameraId}, {input: 3});
+  const replacementId = await submitForm({}, {name: 'Spare', host: '192.0.2.73', input: 2});
+
+  expect([2, 3].map(selectLightId)).toEqual([replacementId, cameraId]);
 });
 
 it('offers neither this phone nor a saved light, but a Tally Arbiter server again', async () => {
