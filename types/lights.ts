@@ -75,8 +75,10 @@ export type CallProgress = CallResult | {status: 'calling' | 'seen' | 'notSeen'}
 export type Reachability = 'checking' | 'reachable' | 'unreachable' | 'unverifiable';
 
 export interface IncomingCall {
+  /** Id of the latest call. */
   callId: string;
-  callerName: string | null;
+  /** The distinct names since the last dismissal, latest first. A caller need not send one. */
+  callerNames: string[];
 }
 
 /** A camera or other source, as configured on a Tally Arbiter server. */

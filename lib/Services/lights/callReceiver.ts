@@ -17,6 +17,7 @@ import type {CoreServices} from '../coreServices';
 import {startCallListener, type CallListener} from './callListener';
 
 const MAX_REMEMBERED_CALLS = 128;
+const MAX_CALLER_NAME_COUNT = 3;
 const DISMISSED_COPY_COUNT = 3;
 const MAX_INSTANCE_NAME_BYTES = 63;
 const DEFAULT_INSTANCE_NAME = 'TallyCue';
@@ -30,12 +31,13 @@ interface CallReceiverState {
 
 export interface CallReceiverService {
   store: ReadonlyStore<CallReceiverState>;
-  /** Clears `incomingCall` and sends `DISMISSED` to every caller that is still waiting. */
+  /** Clears `incomingCall` and sends `DISMISSED` to each of its callers that is still waiting. */
   dismissCall(): void;
 }
 
 interface ReceivedCall {
   sender: Endpoint;
+  callerName: string | null;
   /** Epoch milliseconds until which the sender waits for `DISMISSED`; 0 once that was sent. */
   dismissalDeadline: number;
 }
@@ -53,15 +55,31 @@ export function createCallReceiverService({
   const callsById = new Map<string, ReceivedCall>();
   let listener: CallListener | null = null;
 
+  const getCallerNames = (): string[] => store.getState().incomingCall?.callerNames ?? [];
+
+  function recordCall(callId: string, callerName: string | null, sender: Endpoint): void {
+    const dismissalDeadline = Date.now() + DISMISSAL_TIMEOUT_MS;
+    callsById.set(callId, {sender, callerName, dismissalDeadline});
+    if (callsById.size > MAX_REMEMBERED_CALLS) {
+      const [oldestCallId] = callsById.keys();
+      callsById.delete(oldestCallId);
+    }
+    const names = new Set(callerName ? [callerName, ...getCallerNames()] : getCallerNames());
+    const callerNames = [...names].slice(0, MAX_CALLER_NAME_COUNT);
+    store.setState({incomingCall: {callId, callerNames}});
+  }
+
   function handleMessage(message: CallMessage, sender: Endpoint): void {
     const {type, callId} = message;
+    // Without the background task, Android still delivers datagrams but stops the alerts' timers.
+    if (
+      !phoneStatus.store.getState().isForeground &&
+      !preferences.store.getState().isLockedTallyEnabled
+    ) {
+      return;
+    }
     if (type === 'CALL' && !callsById.has(callId)) {
-      callsById.set(callId, {sender, dismissalDeadline: Date.now() + DISMISSAL_TIMEOUT_MS});
-      if (callsById.size > MAX_REMEMBERED_CALLS) {
-        const [oldestCallId] = callsById.keys();
-        callsById.delete(oldestCallId);
-      }
-      store.setState({incomingCall: {callId, callerName: message.callerName}});
+      recordCall(callId, message.callerName, sender);
     }
     if (type === 'CALL' || type === 'PING') {
       listener?.sendMessage({type: 'ACK', callId}, sender);
@@ -69,7 +87,10 @@ export function createCallReceiverService({
   }
 
   async function sendDismissals(): Promise<void> {
-    const waitingCalls = [...callsById].filter(([, call]) => call.dismissalDeadline > Date.now());
+    const waitingCalls = [...callsById].filter(
+      ([, {callerName, dismissalDeadline}]) =>
+        dismissalDeadline > Date.now() && (!callerName || getCallerNames().includes(callerName)),
+    );
     for (let copyIndex = 0; copyIndex < DISMISSED_COPY_COUNT; copyIndex++) {
       for (const [callId, call] of waitingCalls) {
         call.dismissalDeadline = 0;
@@ -111,9 +132,15 @@ export function createCallReceiverService({
       onMessage: handleMessage,
       onStatus: status => store.setState({status}),
     });
+    let stopAnnouncing = announcePhone();
     return combineUnsubscribes([
-      announcePhone(),
-      phoneStatus.subscribeToNetworkResume(listener.reopenSocket),
+      // A suspension or a denied permission ends the socket and the announcement without an event.
+      phoneStatus.subscribeToNetworkResume(() => {
+        listener?.reopenSocket();
+        stopAnnouncing();
+        stopAnnouncing = announcePhone();
+      }),
+      () => stopAnnouncing(),
       listener.closeSocket,
       () => callsById.clear(),
       () => store.setState({status: 'off', incomingCall: null}),

@@ -1,3 +1,4 @@
+import {createStore} from 'zustand/vanilla';
 import type {CueName, FeedbackAdapters, HapticName} from '../../../types/adapters/feedback';
 import type {CallResult} from '../../../types/lights';
 import type {ReadonlyStore, Unsubscribe} from '../../../types/store';
@@ -23,6 +24,8 @@ const HAPTIC_BY_CALL_STATUS: Record<CallResult['status'], HapticName> = {
 
 /** The only source of sound and vibration, with the screen on or locked. */
 export interface AlertService {
+  /** Counts the rate-limited call alerts, also while sound and vibration are off. */
+  callAlertCount: ReadonlyStore<number>;
   /** Respects the sound and vibration preferences. */
   playCue(cueName: CueName): void;
   /** Plays a tick now, and the haptic of the result when `pendingResult` resolves. */
@@ -58,6 +61,7 @@ export function createAlertService({
     tallyStatus: ReadonlyStore<TallyStatus>;
   }): AlertService {
   const getTimeMs = createMonotonicClock();
+  const callAlertCount = createStore<number>(() => 0);
   let tallyCueEndMs = 0;
 
   function playCue(cueName: CueName): void {
@@ -98,6 +102,7 @@ export function createAlertService({
       } else if (callReceiver.store.getState().incomingCall) {
         timer = setTimeout(() => (timer = undefined), MIN_CALL_CUE_INTERVAL_MS);
         playCue('call');
+        callAlertCount.setState(count => count + 1);
       } else {
         timer = undefined;
       }
@@ -114,6 +119,7 @@ export function createAlertService({
   lifecycle.registerTask(() => combineUnsubscribes([startTallyAlerts(), startCallAlerts()]));
 
   return {
+    callAlertCount,
     playCue,
     async playCallHaptics(pendingResult) {
       runIsolated(() => vibration.playHaptic('tick'));

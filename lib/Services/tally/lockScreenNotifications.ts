@@ -8,17 +8,22 @@ import {ignoreError} from '../../Helpers/appError';
 import {combineUnsubscribes} from '../../Helpers/subscriptions';
 import type {CoreServices} from '../coreServices';
 import type {LightServices} from '../lights/lightServices';
+import type {AlertService} from './alerts';
 import {EXPIRY_MS, observeThrottledValue, startRefreshing} from './lockScreenUpdates';
 import type {TallyStatus} from './tallyStatus';
 import {getCallTitle, getTallyInputName} from './tallyTexts';
 
-type NotificationContent = Pick<LocalNotification, 'title' | 'body' | 'tallyState'>;
+interface NotificationContent extends Pick<LocalNotification, 'title' | 'body' | 'tallyState'> {
+  /** A change shows equal texts again, since the user may have removed their notification. */
+  revision?: number;
+}
 
 const ACTION_ID_BY_NOTIFICATION = {tally: 'stopLockedTally', call: 'dismissCall'} as const;
 
 /** Shows the tally and an incoming call as notifications while the app is not in the foreground. */
 export function registerLockScreenNotifications({
   notifications,
+  alerts,
   callReceiver,
   lifecycle,
   localization: {t},
@@ -29,6 +34,7 @@ export function registerLockScreenNotifications({
   'callReceiver' | 'lifecycle' | 'localization' | 'phoneStatus'
 > & {
   notifications: NotificationAdapter;
+  alerts: AlertService;
   tallyStatus: ReadonlyStore<TallyStatus>;
 }): void {
   function getTallyContent(): NotificationContent | null {
@@ -54,7 +60,13 @@ export function registerLockScreenNotifications({
 
   function getCallContent(): NotificationContent | null {
     const {incomingCall} = callReceiver.store.getState();
-    return incomingCall && {title: getCallTitle(incomingCall, t), body: t('lockScreen.callBody')};
+    return (
+      incomingCall && {
+        title: getCallTitle(incomingCall, t),
+        body: t('lockScreen.callBody'),
+        revision: alerts.callAlertCount.getState(),
+      }
+    );
   }
 
   /** If the process ends, the notification expires or is replaced by the scheduled watchdog. */
@@ -92,14 +104,16 @@ export function registerLockScreenNotifications({
       notifications.cancelNotification(id).catch(ignoreError);
     };
     const unsubscribe = observeThrottledValue(
-      [tallyStatus, phoneStatus.store, callReceiver.store],
+      [tallyStatus, phoneStatus.store, callReceiver.store, alerts.callAlertCount],
       () => (phoneStatus.store.getState().isForeground ? null : getContent()),
       // The first call, at launch, cancels what a terminated process has left.
       content =>
         content
           ? showNotification({
-              ...content,
               id,
+              title: content.title,
+              body: content.body,
+              tallyState: content.tallyState,
               channelName: t(`lockScreen.channels.${id}`),
               action: {id: actionId, label: t(`lockScreen.actions.${actionId}`)},
             })

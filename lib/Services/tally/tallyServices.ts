@@ -33,7 +33,7 @@ export function createTallyServices(
   const tallyStatus = createTallyStatusStore({...services, lockedTally});
   const alerts = createAlertService({...base, tallyStatus});
   const tallyActivity = createTallyActivityService({...base, lockedTally, tallyStatus});
-  registerLockScreenNotifications({...base, tallyStatus});
+  registerLockScreenNotifications({...base, alerts, tallyStatus});
   return {
     permissions,
     localNetworkProblem: createLocalNetworkProblemStore({...services, permissions}),

@@ -10,6 +10,7 @@ export function getTallyInputName({input, inputId}: TallyStatus, t: TFunction): 
   return input ? getInputName(input) : t('tally.inputNumber', {inputId});
 }
 
-export function getCallTitle({callerName}: IncomingCall, t: TFunction): string {
+export function getCallTitle({callerNames}: IncomingCall, t: TFunction): string {
+  const callerName = callerNames.join(', ');
   return callerName ? t('incomingCall.namedTitle', {callerName}) : t('incomingCall.title');
 }

@@ -42,7 +42,7 @@ describe('called by another phone', () => {
 
   it('shows the caller, who sees the dismissal', async () => {
     expect(await callCamera()).toEqual({status: 'confirmed'});
-    expect(getReceiverState().incomingCall.callerName).toBe('Regie Süd');
+    expect(getReceiverState().incomingCall.callerNames).toEqual(['Regie Süd']);
 
     camera.services.callReceiver.dismissCall();
     await jest.advanceTimersByTimeAsync(0);
@@ -135,7 +135,7 @@ describe('on the wire', () => {
     await sendLines('CALL a 3000');
 
     expect(replies.filter(line => line === 'TALLYCUE/1 ACK a\n')).toHaveLength(3);
-    expect(shownCalls).toEqual([{callId: 'a', callerName: null}, null]);
+    expect(shownCalls).toEqual([{callId: 'a', callerNames: []}, null]);
   });
 
   it('sends DISMISSED three times to each caller of the last 30 s', async () => {
@@ -157,6 +157,28 @@ describe('on the wire', () => {
     ]);
   });
 
+  it('sends no DISMISSED to a caller whose name is no longer shown', async () => {
+    const {replies, sendLines} = await openSender();
+    await sendLines(...['a', 'b', 'c', 'd'].map(name => `CALL ${name} 3000 ${name}`));
+
+    await dismissCall();
+
+    expect(replies).toContain('TALLYCUE/1 DISMISSED b\n');
+    expect(replies).not.toContain('TALLYCUE/1 DISMISSED a\n');
+  });
+
+  it('does not answer in the background while locked tally is off', async () => {
+    const {replies, sendLines} = await openSender();
+    await updatePreferences({isLockedTallyEnabled: false});
+    // Android keeps delivering datagrams to a process that it has not frozen yet.
+    camera.phone.store.setState({isLocked: true, isBackgroundTaskRunning: true});
+
+    await sendLines('PING a', 'CALL b 3000');
+
+    expect(replies).toEqual([]);
+    expect(getReceiverState().incomingCall).toBeNull();
+  });
+
   it('remembers only the latest 128 calls of a flood', async () => {
     const {replies, sendLines} = await openSender();
 
@@ -166,6 +188,14 @@ describe('on the wire', () => {
 
     expect(new Set(replies.filter(line => line.includes('DISMISSED'))).size).toBe(128);
   });
+});
+
+it('announces itself again after a return to the foreground', () => {
+  const publishSpy = jest.spyOn(camera.adapters.network.mdns, 'publishService');
+
+  [true, false].forEach(isLocked => camera.phone.store.setState({isLocked}));
+
+  expect(publishSpy).toHaveBeenCalledTimes(1);
 });
 
 it('reports a port that is in use, and listens once it is free', async () => {

@@ -31,6 +31,34 @@ describe('an incoming call', () => {
     expect(cueTimesMs).toEqual([0, 2000, 4000]);
   });
 
+  it('names every caller that a dismissal will answer', async () => {
+    const {sendCall, setConditions, getNotification} = await startReceiver();
+
+    await sendCall('first', 'Director');
+    await sendCall('second', 'Sound');
+    await sendCall('third', 'Sound');
+    await setConditions({isLocked: true});
+
+    expect(getNotification('call').title).toBe('Call from Sound, Director');
+  });
+
+  it('shows its notification again for the same caller, at most once in 2 s', async () => {
+    const {sendCall, setConditions, getNotification} = await startTallyApp({
+      preferences: {isReceivingCalls: true, isSoundEnabled: false, isVibrationEnabled: false},
+    });
+    await setConditions({isLocked: true});
+    await sendCall('first');
+    // The user swipes the notification away.
+    await setConditions({notifications: []});
+
+    await sendCall('second');
+    await advanceTime(2000);
+    expect(getNotification('call')).toBeUndefined();
+    await sendCall('third');
+
+    expect(getNotification('call').title).toBe('Call from Director');
+  });
+
   it('waits for a running tally cue, and never delays one', async () => {
     const {atem, sendCall, getCueEvents} = await startReceiver();
     atem.pressCut();
