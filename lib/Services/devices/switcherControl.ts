@@ -3,6 +3,7 @@ import type {ErrorCode} from '../../../types/errors';
 import type {ReadonlyStore} from '../../../types/store';
 import type {SwitcherCommand} from '../../../types/switcher';
 import {getErrorCode} from '../../Helpers/appError';
+import {observeValue} from '../../Helpers/subscriptions';
 import type {ActiveDevice} from './activeDevice';
 import {sendConfirmedCommand} from './confirmedCommand';
 
@@ -10,7 +11,7 @@ const MIN_FRAME_COUNT = 1;
 const MAX_FRAME_COUNT = 250;
 
 export interface SwitcherControlService {
-  /** The last failure stands until the next command or `dismissError`. */
+  /** The last failure stands until the next command, a change of switcher or `dismissError`. */
   store: ReadonlyStore<{errorCode: ErrorCode | null}>;
   /** Never waits for an earlier command, and never rejects. */
   runCommand(command: SwitcherCommand): Promise<void>;
@@ -41,6 +42,8 @@ export function createSwitcherControlService(
       }
     }
   }
+
+  observeValue([activeSwitcher], () => activeSwitcher.getState().switcher?.id, dismissError);
 
   return {
     store,

@@ -106,3 +106,18 @@ it('keeps the transition rate within the range of the device', async () => {
   await getOutcome(app.switcherControl.adjustTransitionRate(300));
   expect(app.atem.getState().frameCounts[0]).toBe(250);
 });
+
+it('leaves no socket, stored value or command error after Delete all data during commands', async () => {
+  const app = await startShowApp();
+  app.atem.setPlugged(false);
+  app.switcherControl.runCommand({type: 'cut'});
+  app.streamControl.startStream();
+  await jest.advanceTimersByTimeAsync(100);
+
+  await getOutcome(app.lifecycle.deleteAllData());
+
+  expect(app.network.getOpenSocketCount()).toBe(0);
+  expect(await app.adapters.storage.keychain.listSecretRefs()).toEqual([]);
+  expect(await app.adapters.storage.preferences.getItem('preferences')).toBeNull();
+  expect(app.switcherControl.store.getState().errorCode).toBeNull();
+});
