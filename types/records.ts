@@ -7,6 +7,8 @@ export interface Switcher extends Endpoint {
   id: string;
   name: string;
   protocol: SwitcherProtocol;
+  /** Empty after another switcher has taken the address, until this one is found again. */
+  host: string;
   /** The product name that the device reported last. */
   model: string | null;
   /** Stable id from the device's mDNS announcement. */

@@ -31,7 +31,7 @@ export function createConnectionPool(
     const devices = listDiscoveredSwitchers(discovery.store.getState().announcements);
     return Object.values(getDevicesByRole(core))
       .filter(switcher => switcher !== null)
-      .filter(switcher => !isAddressTaken(switcher, devices));
+      .filter(switcher => switcher.host !== '' && !isAddressTaken(switcher, devices));
   }
 
   function openEntry({id, protocol, host, port}: Switcher): void {

@@ -49,25 +49,23 @@ export function listDiscoveredSwitchers(announcements: Announcement[]): Discover
       device = {name, host, port, uniqueIds: []};
       devices.push(device);
     }
-    device.uniqueIds.push(`${uniqueId === id ? NAME_NAMESPACE : serviceType}/${uniqueId}`);
+    if (uniqueId !== id) {
+      device.uniqueIds.push(`${serviceType}/${uniqueId}`);
+    }
+    if (uniqueId === id || serviceType === CURRENT_SERVICE_TYPE) {
+      device.uniqueIds.push(`${NAME_NAMESPACE}/${id}`);
+    }
     device.uniqueIds.sort((first, second) => getDurabilityRank(first) - getDurabilityRank(second));
   }
   return devices;
 }
 
-/** True when `device` announces an id that proves it is not `switcher`. */
+/** True when `device` announces a different id in the namespace of `uniqueId`. */
 function hasConflictingId({uniqueId}: Switcher, device: DiscoveredSwitcher): boolean {
   return (
     uniqueId !== null &&
-    !isNameOnly(uniqueId) &&
     !device.uniqueIds.includes(uniqueId) &&
     device.uniqueIds.some(candidate => getNamespace(candidate) === getNamespace(uniqueId))
-  );
-}
-
-export function isAddressTaken(switcher: Switcher, devices: DiscoveredSwitcher[]): boolean {
-  return devices.some(
-    device => isSameEndpoint(device, switcher) && hasConflictingId(switcher, device),
   );
 }
 
@@ -85,6 +83,11 @@ export function findDiscoveredSwitcher(
     return deviceByAddress ?? (devices.length === 1 ? deviceById : undefined);
   }
   return deviceById ?? deviceByAddress;
+}
+
+export function isAddressTaken(switcher: Switcher, devices: DiscoveredSwitcher[]): boolean {
+  const ownDevice = findDiscoveredSwitcher(switcher, devices);
+  return devices.some(device => device !== ownDevice && isSameEndpoint(device, switcher));
 }
 
 export function listUnsavedSwitchers(

@@ -43,7 +43,7 @@ export function formatSwitcherAddress({
   host,
   port,
 }: Pick<Switcher, 'protocol' | 'host' | 'port'>): string {
-  return port === DEFAULT_PORT_BY_PROTOCOL[protocol] ? host : `${host}:${port}`;
+  return host === '' || port === DEFAULT_PORT_BY_PROTOCOL[protocol] ? host : `${host}:${port}`;
 }
 
 function getPort(address: HostAddress, protocol: SwitcherProtocol): number {

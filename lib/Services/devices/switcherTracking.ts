@@ -8,6 +8,7 @@ import type {CoreServices} from '../coreServices';
 import type {ConnectionPool} from './connectionPool';
 import {
   findDiscoveredSwitcher,
+  isAddressTaken,
   isNameOnly,
   listDiscoveredSwitchers,
   type DiscoveredSwitcher,
@@ -22,7 +23,10 @@ function isConnected(pool: ConnectionPool, switcherId: string): boolean {
   return findRow(pool.getState().entries, switcherId)?.connectionState === 'connected';
 }
 
-/** Stores the id that a saved switcher announces, and its new address when it moves. */
+/**
+ * Stores the id that a saved switcher announces, and its new address when it moves. Clears an
+ * address that another switcher has taken, because a connection opens before mDNS answers again.
+ */
 export function trackAddresses(
   {records, discovery}: Dependencies,
   pool: ConnectionPool,
@@ -31,14 +35,12 @@ export function trackAddresses(
     const devices = listDiscoveredSwitchers(discovery.store.getState().announcements);
     const device = findDiscoveredSwitcher(switcher, devices);
     if (!device) {
-      return switcher;
+      return isAddressTaken(switcher, devices) ? {...switcher, host: ''} : switcher;
     }
     const [uniqueId] = device.uniqueIds;
     if (isSameEndpoint(device, switcher)) {
       const isSameDevice =
-        switcher.uniqueId === null ||
-        isNameOnly(switcher.uniqueId) ||
-        device.uniqueIds.includes(switcher.uniqueId);
+        switcher.uniqueId === null || device.uniqueIds.includes(switcher.uniqueId);
       return isSameDevice && uniqueId !== switcher.uniqueId ? {...switcher, uniqueId} : switcher;
     }
     // A cached record can be outdated, so it never ends a working connection.
