@@ -70,6 +70,11 @@ export function createKeyCaptureService(
     updatePage({progress});
   }
 
+  function restartSearch(): void {
+    lastValues = null;
+    setProgress({status: 'searching'});
+  }
+
   function startCapture(destination: Destination | null): void {
     if (destination?.captureUrl) {
       const page: CapturePage = {
@@ -108,8 +113,7 @@ export function createKeyCaptureService(
     handlePageLoad(url) {
       updatePage({pageHost: getHttpsHost(url)});
       if (getPage()?.progress.status !== 'saved') {
-        lastValues = null;
-        setProgress({status: 'searching'});
+        restartSearch();
       }
     },
     handleLoadError: () => setProgress({status: 'loadFailed'}),
@@ -122,6 +126,8 @@ export function createKeyCaptureService(
           maskedServerUrl: maskServerUrl(values.serverUrl),
           maskedKey: maskStreamKey(values.streamKey),
         });
+      } else if (data === 'null' && getPage()?.progress.status === 'found') {
+        restartSearch();
       }
     },
     resumeSearch: () => setProgress({status: 'searching'}),

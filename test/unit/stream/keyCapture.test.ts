@@ -55,6 +55,18 @@ it('does not offer cancelled values again, but offers new ones', async () => {
   expect(getPage().progress.maskedKey).toBe('••••9z9z');
 });
 
+it('withdraws the offer while its values are absent from the page', async () => {
+  const {keyCapture, keychain, getPage} = await startCapture();
+  keyCapture.handleMessage(MESSAGE, PAGE_URL);
+
+  keyCapture.handleMessage('null', PAGE_URL);
+  await keyCapture.saveFoundValues();
+  expect(await keychain.listSecretRefs()).toEqual([]);
+
+  keyCapture.handleMessage(MESSAGE, PAGE_URL);
+  expect(getPage().progress.status).toBe('found');
+});
+
 it('times out after 120 s on one page, and still takes values afterwards', async () => {
   const {keyCapture, getPage} = await startCapture();
   await jest.advanceTimersByTimeAsync(100000);
