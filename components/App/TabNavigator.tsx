@@ -4,6 +4,7 @@ import {faTableCellsLarge} from '@fortawesome/free-solid-svg-icons/faTableCellsL
 import {faTowerBroadcast} from '@fortawesome/free-solid-svg-icons/faTowerBroadcast';
 import {
   createBottomTabNavigator,
+  type BottomTabHeaderProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
@@ -16,9 +17,10 @@ import HomeScreen from '../Screens/Home/HomeScreen';
 import SettingsScreen from '../Screens/Settings/SettingsScreen';
 import SwitcherScreen from '../Screens/Switcher/SwitcherScreen';
 import TallyScreen from '../Screens/Tally/TallyScreen';
+import BannerHeader from './BannerHeader';
 import Header from './Header';
 import type {TabParams} from './routes';
-import {renderWithBanners} from './screenLayout';
+import {renderWithBanners, renderWithoutBanners} from './screenLayout';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -47,6 +49,10 @@ function getTabOptions(name: keyof TabParams, bottomInset: number): BottomTabNav
   };
 }
 
+const renderBannerHeader = ({options}: BottomTabHeaderProps) => (
+  <BannerHeader title={options.title} />
+);
+
 const TabNavigator = () => {
   const {t} = useTranslation();
   const {bottom} = useSafeAreaInsets();
@@ -58,7 +64,8 @@ const TabNavigator = () => {
       <Tab.Screen
         name="Switcher"
         component={SwitcherScreen}
-        options={{title: t('tabs.switcher')}}
+        layout={renderWithoutBanners}
+        options={{title: t('tabs.switcher'), header: renderBannerHeader}}
       />
       <Tab.Screen name="Tally" component={TallyScreen} options={{title: t('tabs.tally')}} />
       <Tab.Screen
