@@ -1,15 +1,17 @@
-import {emitNativeEvent, nativeModules} from './support/nativeModules';
+import {emitNativeEvent, flushPromises, nativeModules} from './support/nativeModules';
 import './support/phoneGlobals';
 import {sendHttpRequest} from '../../lib/Compat/network/httpClient';
 import {openWebSocket} from '../../lib/Compat/network/webSocket';
+import {callTallyLight} from '../../lib/Services/lightCall';
 
 const {Networking, WebSocketModule} = nativeModules;
 
 describe('HTTP', () => {
   const REQUEST_ID = 1;
 
+  Networking.sendRequest.mockImplementation((_query, onCreated) => onCreated(REQUEST_ID));
+
   function startRequest(fields = {}) {
-    Networking.sendRequest.mockImplementation((_query, onCreated) => onCreated(REQUEST_ID));
     const controller = new AbortController();
     const response = sendHttpRequest({
       method: 'GET',
@@ -21,8 +23,9 @@ describe('HTTP', () => {
     return {controller, response};
   }
 
-  const receiveHead = (status, headers = {}) =>
-    emitNativeEvent('didReceiveNetworkResponse', [REQUEST_ID, status, headers]);
+  const getRequestedUrl = () => Networking.sendRequest.mock.lastCall[0].url;
+  const receiveHead = (status, headers = {}, responseUrl = getRequestedUrl()) =>
+    emitNativeEvent('didReceiveNetworkResponse', [REQUEST_ID, status, headers, responseUrl]);
   const receiveText = text =>
     emitNativeEvent('didReceiveNetworkIncrementalData', [REQUEST_ID, text, -1, -1]);
   const completeResponse = (error = null, isTimeout = false) =>
@@ -49,6 +52,37 @@ describe('HTTP', () => {
       incrementalUpdates: true,
     });
     expect(Networking.abortRequest).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['http://192.0.2.20:80/login', 'Sign in', {status: 'unreachable', cause: 'wrongProtocol'}],
+    ['http://192.0.2.1/call', '', {status: 'unreachable', cause: 'wrongProtocol'}],
+    ['http://192.0.2.20:80/call', 'OK', {status: 'confirmed'}],
+    ['http://192.0.2.20/call', 'OK', {status: 'confirmed'}],
+  ])('reports a light call answered with 200 from %s', async (responseUrl, body, expected) => {
+    const result = callTallyLight(
+      {id: 'light', protocol: 'http', host: '192.0.2.20', port: 80, callPath: '/call'},
+      {transport: {sendHttpRequest}},
+    );
+    await flushPromises();
+    receiveHead(200, {}, responseUrl);
+    [...body].forEach(receiveText);
+    completeResponse();
+
+    await expect(result).resolves.toMatchObject(expected);
+  });
+
+  it('percent-encodes the characters that would make iOS encode each % again', async () => {
+    const {response} = startRequest({
+      url: 'http://192.0.2.20/set?json={%22rgb%22:[1,2]}&mode=a|b&level=50%',
+    });
+    receiveHead(200);
+    completeResponse();
+
+    await expect(response).resolves.toMatchObject({status: 200});
+    expect(getRequestedUrl()).toBe(
+      'http://192.0.2.20/set?json=%7B%22rgb%22:%5B1,2%5D%7D&mode=a%7Cb&level=50%25',
+    );
   });
 
   it('stops the download when the body passes maxResponseBytes', async () => {
