@@ -1,20 +1,16 @@
 import notifee, {
   AuthorizationStatus,
   EventType,
-  TriggerType,
   type Event,
   type NotificationSettings,
 } from '@notifee/react-native';
 import {Platform} from 'react-native';
-import type {
-  NotificationActionId,
-  NotificationAdapter,
-  NotificationId,
-} from '../../../types/adapters/feedback';
+import type {NotificationActionId, NotificationAdapter} from '../../../types/adapters/feedback';
 import type {PermissionStatus} from '../../../types/adapters/system';
 import {createSerialQueue} from '../../Helpers/serialQueue';
 import {prepareAndroidNotification} from './androidNotification';
 import {createIosNotificationPreparer} from './iosNotification';
+import {createNotificationCenter} from './notificationCenter';
 
 const FIRST_API_LEVEL_WITH_TIMEOUT = 26;
 
@@ -40,7 +36,7 @@ export function createNotificationAdapter(): NotificationAdapter {
     Platform.OS === 'android' ? prepareAndroidNotification : createIosNotificationPreparer();
   // Notifee builds notifications on a thread pool, so an earlier one could be shown last.
   const enqueueTask = createSerialQueue();
-  const scheduledIds = new Set<NotificationId>();
+  const center = createNotificationCenter();
   const actionListeners = new Set<(actionId: NotificationActionId) => void>();
 
   async function handleEvent({type, detail: {pressAction}}: Event): Promise<void> {
@@ -54,21 +50,18 @@ export function createNotificationAdapter(): NotificationAdapter {
   return {
     supportsTimeout: Platform.OS === 'android' && Platform.Version >= FIRST_API_LEVEL_WITH_TIMEOUT,
     showNotification: notification =>
-      enqueueTask(async () => {
-        if (scheduledIds.delete(notification.id)) {
-          await notifee.cancelTriggerNotification(notification.id);
-        }
-        await notifee.displayNotification(await prepareNotification(notification));
-      }),
+      enqueueTask(async () =>
+        center.showNotification(notification.id, await prepareNotification(notification)),
+      ),
     scheduleNotification: (notification, delayMs) =>
-      enqueueTask(async () => {
-        scheduledIds.add(notification.id);
-        await notifee.createTriggerNotification(await prepareNotification(notification), {
-          type: TriggerType.TIMESTAMP,
-          timestamp: Date.now() + delayMs,
-        });
-      }),
-    cancelNotification: id => enqueueTask(() => notifee.cancelNotification(id)),
+      enqueueTask(async () =>
+        center.scheduleNotification(
+          notification.id,
+          await prepareNotification(notification),
+          delayMs,
+        ),
+      ),
+    cancelNotification: id => enqueueTask(() => center.cancelNotification(id)),
     subscribeToActions(listener) {
       actionListeners.add(listener);
       return () => actionListeners.delete(listener);
