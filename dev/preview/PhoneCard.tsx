@@ -8,8 +8,8 @@ const CONDITION_LABELS: [keyof PhoneConditions, string][] = [
   ['hasWifi', 'Wi-Fi'],
   ['hasInternet', 'Internet'],
   ['isLocked', 'Screen lock'],
-  ['allowsLocalNetwork', 'Local network permission'],
-  ['allowsNotifications', 'Notification permission'],
+  ['allowsLocalNetwork', 'Allow local network'],
+  ['allowsNotifications', 'Allow notifications'],
 ];
 
 function describeEvent(event: FeedbackEvent): string {

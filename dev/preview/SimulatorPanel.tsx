@@ -6,14 +6,12 @@ import PhoneCard from './PhoneCard';
 import SimulatorCard from './SimulatorCard';
 import './panel.css';
 
-const GROUPS: PanelCard['group'][] = ['Switchers', 'Lights', 'Platforms'];
-
 const SUGGESTIONS = [
-  'Add a destination with the sample values below, send it to the switcher and go live.',
-  'Cut on the Switcher tab, then turn on packet loss or pull the cable.',
-  'Choose a camera on the Tally tab, lock the phone and cut to that camera here.',
-  'Add a light, hold the tally area to call it, then unplug it and call again.',
-  'Add a second phone, turn on “Receive calls” on its Tally tab and call it.',
+  'Add a custom destination with the sample values below, send it to the switcher and go live.',
+  'Cut on the Switcher tab, then turn on Packet loss or turn off Cable here.',
+  'Choose “Close-up” on the Tally tab, then turn on Screen lock and press Cut here.',
+  'Hold the tally area and add the WLED light. Hold again to call it, then unplug it and call once more.',
+  'Add a second phone and turn on “Receive calls” in its Tally options. Add it as a light on the first phone and call it.',
 ];
 
 interface SimulatorPanelProps {
@@ -30,6 +28,16 @@ const SimulatorPanel = ({
   onToggleSecondPhone,
 }: SimulatorPanelProps) => {
   const cards = useStore(bridge.store, state => state.panelCards);
+  const renderCards = (group: PanelCard['group']) =>
+    cards
+      .filter(card => card.group === group)
+      .map(card => (
+        <SimulatorCard
+          key={card.title}
+          card={card}
+          onPress={control => bridge.runPanelControl(card.title, control.label)}
+        />
+      ));
   return (
     <aside className="panel" aria-label="Simulator">
       <header>
@@ -39,34 +47,26 @@ const SimulatorPanel = ({
         </button>
       </header>
       <div className="cards">
-        <section className="card" aria-label="Things to try">
-          <h3>Things to try</h3>
-          <ol>
-            {SUGGESTIONS.map(suggestion => (
-              <li key={suggestion}>{suggestion}</li>
-            ))}
-          </ol>
-        </section>
-        {phones.map((phone, index) => (
-          <PhoneCard key={index} title={`Phone ${index + 1}`} store={phone.store} />
-        ))}
-      </div>
-      {GROUPS.map(group => (
-        <div key={group}>
-          <h2>{group}</h2>
-          <div className="cards" data-group={group}>
-            {cards
-              .filter(card => card.group === group)
-              .map(card => (
-                <SimulatorCard
-                  key={card.title}
-                  card={card}
-                  onPress={control => bridge.runPanelControl(card.title, control.label)}
-                />
+        <div className="card-column">
+          <details className="card" open>
+            <summary>Things to try</summary>
+            <ol>
+              {SUGGESTIONS.map(suggestion => (
+                <li key={suggestion}>{suggestion}</li>
               ))}
-          </div>
+            </ol>
+          </details>
+          {renderCards('Samples')}
+          {phones.map((phone, index) => (
+            <PhoneCard key={index} title={`Phone ${index + 1}`} store={phone.store} />
+          ))}
         </div>
-      ))}
+        <div className="card-column">{renderCards('Switchers')}</div>
+      </div>
+      <h2>Lights</h2>
+      <div className="cards narrow-cards">{renderCards('Lights')}</div>
+      <h2>Platforms</h2>
+      <div className="cards">{renderCards('Platforms')}</div>
     </aside>
   );
 };

@@ -46,8 +46,6 @@ body:has(.lock-screen) > div:not(#root) {
   cursor: pointer;
 }
 .lock-screen .unlock {
-  position: sticky;
-  bottom: 0;
   margin: auto auto 0;
   padding: 0 40px;
 }

@@ -12,7 +12,7 @@
   justify-content: space-between;
   margin-bottom: 10px;
 }
-.panel :is(h1, h2, h3) {
+.panel :is(h1, h2, h3, summary) {
   margin: 0;
   font-family: Barlow-Bold, sans-serif;
   font-weight: normal;
@@ -32,6 +32,10 @@
   align-items: center;
   gap: 8px;
   font-size: 15px;
+}
+.panel summary {
+  font-size: 15px;
+  cursor: pointer;
 }
 .panel button {
   min-height: 30px;
@@ -73,7 +77,11 @@
   grid-template-columns: repeat(auto-fit, minmax(min(320px, 100%), 1fr));
   gap: 10px;
 }
-.cards[data-group='Lights'] {
+.card-column {
+  display: grid;
+  gap: inherit;
+}
+.narrow-cards {
   grid-template-columns: repeat(auto-fill, minmax(220px, 1fr));
 }
 .card {

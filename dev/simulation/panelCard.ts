@@ -13,7 +13,7 @@ export interface PanelControl {
 export interface PanelCard {
   /** Unique within the panel. */
   title: string;
-  group: 'Switchers' | 'Lights' | 'Platforms';
+  group: 'Samples' | 'Switchers' | 'Lights' | 'Platforms';
   /** CSS colour of a light's lamp; `null` while it is dark. */
   lampColor?: string | null;
   statusLines: string[];

@@ -3,7 +3,7 @@ import type {SimulatorHost} from '../network/simulatorHost';
 import {startLightSimulation, type LightSimulation} from './lightSimulation';
 import type {SimulationPart} from './panelCard';
 import {startPlatformSimulation, type PlatformSimulation} from './platformSimulation';
-import {SAMPLE_DESTINATION_CARD} from './sampleDestinations';
+import {SAMPLE_DESTINATION_CARDS} from './sampleDestinations';
 import {startSwitcherSimulation, type SwitcherSimulation} from './switcherSimulation';
 
 /** Every device and platform that the app talks to. */
@@ -25,7 +25,10 @@ export async function startSimulation(host: SimulatorHost): Promise<Simulation> 
     switchers,
     lights,
     platforms,
-    getPanelCards: () => [...parts.flatMap(part => part.getPanelCards()), SAMPLE_DESTINATION_CARD],
+    getPanelCards: () => [
+      ...parts.flatMap(part => part.getPanelCards()),
+      ...SAMPLE_DESTINATION_CARDS,
+    ],
     stopSimulation: () => parts.forEach(part => part.stopSimulation()),
   };
 }
