@@ -9,8 +9,6 @@ export const SIZES = {
   primaryTarget: 80,
   maxContentWidth: 640,
   maxDialogWidth: 420,
-  /** From this width a screen may use two columns. */
-  wideLayout: 720,
 };
 
 export const OPACITY = {pressed: 0.6, disabled: 0.45};

@@ -11,6 +11,7 @@ import type {ErrorCode} from '../../types/errors';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import {useAnnouncement} from './useAnnouncement';
+import {useScrollIntoView} from './useScrollIntoView';
 
 interface TextFieldProps<Values extends FieldValues, Output> extends TextInputProps {
   /** The form's schema gives error codes as its messages; see `createFieldSchema`. */
@@ -34,11 +35,14 @@ const TextField = <Values extends FieldValues, Output>({
   const styles = useStyles();
   const {field, fieldState} = useController({control, name});
   const [isRevealed, setIsRevealed] = useState(false);
+  const [isFocused, setIsFocused] = useState(false);
   const errorText = fieldState.error && t(`errors.${fieldState.error.message as ErrorCode}`);
   useAnnouncement(errorText);
+  // The system scrolls only the focused input into view, which can leave its error below the edge.
+  const fieldRef = useScrollIntoView(isFocused && fieldState.invalid);
 
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
       <AppText aria-hidden variant="overline" color="textMuted">
         {label}
       </AppText>
@@ -56,7 +60,11 @@ const TextField = <Values extends FieldValues, Output>({
           ref={field.ref}
           value={field.value}
           onChangeText={field.onChange}
-          onBlur={field.onBlur}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => {
+            setIsFocused(false);
+            field.onBlur();
+          }}
           style={[
             styles.input,
             isSecret && styles.secretInput,
