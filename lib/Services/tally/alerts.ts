@@ -10,6 +10,8 @@ import type {LightServices} from '../lights/lightServices';
 import type {TallyStatus} from './tallyStatus';
 import {PULSES_BY_CUE} from './vibrationPatterns';
 
+/** After opening the app or choosing an input, the user is assumed to watch for this long. */
+const FIRST_REPORT_WINDOW_MS = 3000;
 const MIN_CALL_CUE_INTERVAL_MS = 2000;
 /** Length of the program cue on iOS. A call cue that started earlier would cut it off. */
 const TALLY_CUE_DURATION_MS = 1000;
@@ -74,19 +76,19 @@ export function createAlertService({
     }
   }
 
-  /** The first report of a source is no transition. It alerts only when the screen is not shown. */
+  /** The first report of a source is no transition. It alerts only if nobody is watching. */
   function startTallyAlerts(): Unsubscribe {
-    let hasReport = false;
+    let silenceEndMs = getTimeMs() + FIRST_REPORT_WINDOW_MS;
     return tallyStatus.subscribe((status, previous) => {
       const {tallyState} = status;
       if (!hasSameSource(status, previous)) {
-        hasReport = tallyState !== 'unknown';
+        silenceEndMs = tallyState === 'unknown' ? getTimeMs() + FIRST_REPORT_WINDOW_MS : 0;
       } else if (tallyState !== previous.tallyState) {
-        if (hasReport || !phoneStatus.store.getState().isForeground) {
+        if (getTimeMs() >= silenceEndMs || !phoneStatus.store.getState().isForeground) {
           tallyCueEndMs = getTimeMs() + TALLY_CUE_DURATION_MS;
           playCue(tallyState === 'unknown' ? 'lost' : tallyState);
         }
-        hasReport = true;
+        silenceEndMs = 0;
       }
     });
   }

@@ -114,6 +114,19 @@ describe('changes that are no transition', () => {
     expect(getCueEvents()).toEqual([]);
   });
 
+  it('alerts when the link returns after an input was chosen without it', async () => {
+    const {atem, services, getCueEvents} = await startTallyApp();
+    atem.setPlugged(false);
+    await advanceTime(3000);
+    await services.preferences.updatePreferences({tallyInputId: 1});
+    await advanceTime(5000);
+
+    atem.setPlugged(true);
+    await advanceTime(5000);
+
+    expect(getCueEvents()).toEqual(createCueEvents('lost', 'program'));
+  });
+
   it('never alerts on a phone without a chosen input', async () => {
     const {atem, phone, getCueEvents} = await startTallyApp({preferences: {tallyInputId: null}});
 
