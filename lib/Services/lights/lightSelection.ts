@@ -6,7 +6,7 @@ export function getInputKey(inputId: number | null): string {
   return String(inputId ?? 'none');
 }
 
-/** The remembered choice, else the first light whose `input` is `inputId`, `null` included. */
+/** The remembered choice, else the first light whose `input` is `inputId`. For `null`, any light. */
 export function selectLightForInput(
   lights: TallyLight[],
   lightIdByInput: Record<string, string>,
@@ -15,6 +15,7 @@ export function selectLightForInput(
   return (
     findRow(lights, lightIdByInput[getInputKey(inputId)]) ??
     lights.find(light => light.input === inputId) ??
+    (inputId === null ? lights[0] : null) ??
     null
   );
 }

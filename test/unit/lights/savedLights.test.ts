@@ -97,6 +97,7 @@ it('selects the chosen light for an input, and the assigned one after that is de
 
 it('follows the assigned input of lights that were added from the Tally screen', async () => {
   const cameraId = await submitForm({inputId: 2}, {name: 'Camera', host: '192.0.2.71'});
+  expect(selectLightId(null)).toBe(cameraId);
   await submitForm({inputId: 2}, {name: 'Director', host: '192.0.2.72', input: null});
   expect(selectLightId(2)).toBe(cameraId);
 
