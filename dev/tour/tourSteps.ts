@@ -81,8 +81,8 @@ export function createTours(
     ],
     tally: [
       ['open Tally', getTab(tabs.tally), getHeading(tally.state.unknown)],
-      ['list the inputs', getButton(tally.chooseInput), getRadio('Close-up')],
-      ['choose an input', getRadio('Close-up'), getHeading(tally.state.preview)],
+      ['list the inputs', getButton(tally.chooseInput), getRadio(/^Close-up/)],
+      ['choose an input', getRadio(/^Close-up/), getHeading(tally.state.preview)],
       ['choose a light', getRadio('Light 1'), getRadio('Light 1', true)],
       ['turn sound off', getSwitch(tally.sound), getSwitch(tally.sound, false)],
       ['open Tally options', getButton(screens.TallyOptions), getButton(screens.Lights)],

@@ -116,7 +116,7 @@ const LightEditor = ({draft, isSaved}: LightEditorProps) => {
         <TextField
           control={control}
           name="host"
-          label={t('lightForm.address')}
+          label={t('devices.address')}
           inputMode={protocol === 'http' || protocol === 'tallyArbiter' ? 'url' : 'decimal'}
         />
         <TextField control={control} name="port" label={t('lightForm.port')} inputMode="numeric" />

@@ -19,7 +19,7 @@ const DiscoveredLights = ({inputId}: DiscoveredLightsProps) => {
   const savedLights = useRecords(records => records.lights);
   const lights = listAddableLights(announcements, savedLights, usePreference('phoneId'));
   return (
-    <Section title={t('lights.discovered')} hint={t('lights.discoveredHint')}>
+    <Section title={t('devices.discovered')} hint={t('lights.discoveredHint')}>
       {lights.map(({id, name, protocol, host}) => (
         <Row
           key={id}

@@ -23,7 +23,7 @@ const LightsScreen = ({navigation, route}: ScreenProps<'Lights'>) => {
       footer={
         <Button
           icon={faPlus}
-          label={t('lights.add')}
+          label={t('devices.addByAddress')}
           onPress={() => navigation.navigate('LightForm', {inputId})}
         />
       }>

@@ -17,7 +17,7 @@ export function useInputOptions(assignedInputId: number | null): {value: number;
     const input = inputs.find(({id}) => id === inputId);
     return {
       value: inputId,
-      label: input ? getInputName(input) : t('lights.inputNumber', {inputId}),
+      label: input ? getInputName(input) : t('tally.inputNumber', {inputId}),
     };
   });
 }

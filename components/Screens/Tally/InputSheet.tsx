@@ -26,8 +26,12 @@ const InputSheet = ({onClose}: InputSheetProps) => {
     ...inputs.filter(input => !isCameraInput(input)),
   ];
   const options = [
-    {tallyInputId: null, title: t('tally.noInput')},
-    ...sortedInputs.map(input => ({tallyInputId: input.id, title: getInputName(input)})),
+    {tallyInputId: null, title: t('tally.noInput'), subtitle: undefined},
+    ...sortedInputs.map(input => ({
+      tallyInputId: input.id,
+      title: getInputName(input),
+      subtitle: isCameraInput(input) ? t('tally.inputNumber', {inputId: input.id}) : undefined,
+    })),
   ];
   const openDevices = () => {
     onClose();
@@ -37,20 +41,20 @@ const InputSheet = ({onClose}: InputSheetProps) => {
   return (
     <Sheet
       title={t('tally.chooseInput')}
-      message={inputs.length === 0 ? t('tally.noInputsKnown') : undefined}
+      message={inputs.length === 0 ? t('switcher.noInputs') : undefined}
       onClose={onClose}>
       <ErrorNotice errorCode={errorCode} />
       <Section>
-        {options.map(({tallyInputId, title}) => (
+        {options.map(({tallyInputId, ...texts}) => (
           <Row
             key={String(tallyInputId)}
-            title={title}
+            {...texts}
             isSelected={tallyInputId === selectedInputId}
             onPress={() => runAction(() => updatePreferences({tallyInputId}).then(onClose))}
           />
         ))}
       </Section>
-      {inputs.length === 0 && <Button label={t('tally.chooseSwitcher')} onPress={openDevices} />}
+      {inputs.length === 0 && <Button label={t('devices.choose')} onPress={openDevices} />}
     </Sheet>
   );
 };

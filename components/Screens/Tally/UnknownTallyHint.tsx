@@ -38,7 +38,7 @@ const UnknownTallyHint = ({hasControls}: UnknownTallyHintProps) => {
       </View>
       {hasControls && (unknownCause === 'noSwitcher' || unknownCause === 'encoderOnly') && (
         <Button
-          label={t('tally.chooseSwitcher')}
+          label={t('devices.choose')}
           variant="secondary"
           style={styles.button}
           onPress={() => navigate('Devices')}
