@@ -12,20 +12,15 @@ interface BannerHeaderProps {
  * A header whose title the banners cover. On the Switcher screen, a banner in the layout would
  * move a program key under a finger that aims at a preview key.
  */
-const BannerHeader = ({title}: BannerHeaderProps) => {
-  const overlayStyle = [styles.overlay, {top: useSafeAreaInsets().top}];
-  return (
-    <>
-      <Header title={title} />
-      <View style={overlayStyle}>
-        <StreamWarningBanner />
-      </View>
-      <View style={overlayStyle}>
-        <IncomingCallBanner />
-      </View>
-    </>
-  );
-};
+const BannerHeader = ({title}: BannerHeaderProps) => (
+  <>
+    <Header title={title} />
+    <View style={[styles.overlay, {top: useSafeAreaInsets().top}]}>
+      <IncomingCallBanner />
+      <StreamWarningBanner />
+    </View>
+  </>
+);
 
 const styles = StyleSheet.create({
   overlay: {position: 'absolute', left: 0, right: 0},

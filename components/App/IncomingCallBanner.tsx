@@ -14,6 +14,8 @@ import {useAnnouncement} from '../Controls/useAnnouncement';
 import {useServices} from './servicesContext';
 import {useBannerStyle} from './useBannerStyle';
 
+const MAX_HEADING_LENGTH = 24;
+
 const IncomingCallBanner = () => {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -33,7 +35,10 @@ const IncomingCallBanner = () => {
       <FlashOverlay style={styles.flash} />
       <Icon icon={faBell} color="onCall" size={26} />
       <View style={styles.texts}>
-        <AppText variant="heading" color="onCall" maxFontSizeMultiplier={1.4}>
+        <AppText
+          variant={title.length > MAX_HEADING_LENGTH ? 'key' : 'heading'}
+          color="onCall"
+          maxFontSizeMultiplier={1.4}>
           {title}
         </AppText>
         <AppText variant="caption" color="onCall" maxFontSizeMultiplier={1.4}>

@@ -5,7 +5,7 @@ import {SPACING} from '../../../styles/metrics';
 import {useRecords} from '../../App/servicesContext';
 import Section from '../../Controls/Section';
 import {useIncrementalList} from '../../Controls/useIncrementalList';
-import CallDetailNotice from '../Tally/CallDetailNotice';
+import CallDetailRow from '../Tally/CallDetailRow';
 import LightCallChip from '../Tally/LightCallChip';
 
 const LightCallChips = () => {
@@ -21,9 +21,7 @@ const LightCallChips = () => {
           <LightCallChip key={light.id} light={light} />
         ))}
       </View>
-      {lights.map(light => (
-        <CallDetailNotice key={light.id} light={light} />
-      ))}
+      <CallDetailRow />
     </Section>
   );
 };

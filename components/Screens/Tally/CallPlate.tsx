@@ -1,18 +1,15 @@
 import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
-import {faRotateRight} from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ColorName} from '../../../styles/colors';
 import {RADIUS, SPACING} from '../../../styles/metrics';
 import {useColors} from '../../../styles/theme';
 import AppText from '../../Controls/AppText';
 import Icon from '../../Controls/Icon';
-import Touchable from '../../Controls/Touchable';
+import RetryKey, {RETRY_KEY_WIDTH} from './RetryKey';
 
 const IDLE_PALETTE = {surface: 'scrim', content: 'onHeader'} as const;
 const MAX_TEXT_SCALE = 1.4;
-const RETRY_WIDTH = 60;
 
 interface CallPlateProps {
   icon: IconDefinition;
@@ -27,7 +24,6 @@ interface CallPlateProps {
 
 /** A press passes through the plate to the tally area, except on Retry. */
 const CallPlate = ({icon, title, subtitle, detail, palette, children, onRetry}: CallPlateProps) => {
-  const {t} = useTranslation();
   const colors = useColors();
   const {surface, content} = palette ?? IDLE_PALETTE;
   const textProps = {color: content, maxFontSizeMultiplier: MAX_TEXT_SCALE};
@@ -59,14 +55,7 @@ const CallPlate = ({icon, title, subtitle, detail, palette, children, onRetry}: 
           ) : null}
         </View>
       </View>
-      {onRetry && (
-        <Touchable style={[styles.retry, {borderColor: colors[content]}]} onPress={onRetry}>
-          <Icon icon={faRotateRight} color={content} />
-          <AppText variant="tab" color={content}>
-            {t('call.retry')}
-          </AppText>
-        </Touchable>
-      )}
+      {onRetry && <RetryKey color={content} style={styles.retry} onPress={onRetry} />}
     </View>
   );
 };
@@ -85,7 +74,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'none',
   },
-  plateWithRetry: {paddingRight: RETRY_WIDTH + 2 * SPACING.sm},
+  plateWithRetry: {paddingRight: RETRY_KEY_WIDTH + 2 * SPACING.sm},
   texts: {flex: 1},
   subtitleRow: {
     flexDirection: 'row',
@@ -94,17 +83,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   subtitle: {flexShrink: 1},
-  retry: {
-    position: 'absolute',
-    right: SPACING.sm,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    width: RETRY_WIDTH,
-    height: 56,
-    borderWidth: 1,
-    borderRadius: RADIUS.control,
-  },
+  retry: {position: 'absolute', right: SPACING.sm},
 });
 
 export default CallPlate;

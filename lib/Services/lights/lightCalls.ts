@@ -14,6 +14,7 @@ const SUCCESS_DISPLAY_MS = 6000;
 const FAILURE_DISPLAY_MS = 15000;
 
 interface LightCallState {
+  /** The last key is that of the latest change. */
   progressByLightId: Record<string, CallProgress>;
 }
 
@@ -47,10 +48,9 @@ export function createLightCallService({
 
   function setProgress(lightId: string, progress: CallProgress | null): void {
     const progressByLightId = {...store.getState().progressByLightId};
+    delete progressByLightId[lightId];
     if (progress) {
       progressByLightId[lightId] = progress;
-    } else {
-      delete progressByLightId[lightId];
     }
     store.setState({progressByLightId});
   }
