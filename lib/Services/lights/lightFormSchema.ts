@@ -91,7 +91,10 @@ const distributedValues = z
 
 const lightSettingsSchema = z.discriminatedUnion('protocol', [
   socketLight.extend({protocol: z.literal('tallyCue'), socketType}),
-  socketLight.extend({protocol: z.literal('wled')}),
+  socketLight.extend({
+    protocol: z.literal('wled'),
+    host: createFieldSchema(text => parseHostAddress(rejectSecureUrl(text)).host),
+  }),
   webLight.extend({
     protocol: z.literal('tallyArbiter'),
     deviceId: z.string().min(1, 'lightDeviceRequired' satisfies ErrorCode),

@@ -73,6 +73,7 @@ it.each([
   [{protocol: 'tallyArbiter', deviceId: ''}, {deviceId: 'lightDeviceRequired'}],
   [{protocol: 'tallyArbiter', password: 'a\nb'}, {password: 'lightTextCharacters'}],
   [{protocol: 'http', host: 'https://192.0.2.10'}, {host: 'lightHttpsUnsupported'}],
+  [{protocol: 'wled', host: 'https://192.0.2.10:8443'}, {host: 'lightHttpsUnsupported'}],
   [{protocol: 'http', callPath: ' '}, {callPath: 'lightPathRequired'}],
   [{protocol: 'http', callPath: '/a\r\nHost: b'}, {callPath: 'lightTextCharacters'}],
   [{protocol: 'http', endPath: 'http://192.0.2.11/off'}, {endPath: 'lightPathOtherHost'}],
