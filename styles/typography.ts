@@ -3,6 +3,9 @@ import type {TextStyle} from 'react-native';
 /** File name and PostScript name are equal, so each family resolves on Android and iOS. */
 export const FONTS = {regular: 'Barlow-Medium', bold: 'Barlow-Bold'};
 
+/** Limits of the system's text scale. `compact` is for text in an area that does not scroll. */
+export const MAX_TEXT_SCALE = {default: 2, compact: 1.4};
+
 export const TYPOGRAPHY = {
   display: {fontFamily: FONTS.bold, fontSize: 44, lineHeight: 52, fontVariant: ['tabular-nums']},
   title: {fontFamily: FONTS.bold, fontSize: 26, lineHeight: 32},

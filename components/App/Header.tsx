@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SIZES, SPACING} from '../../styles/metrics';
 import {createThemedStyles} from '../../styles/theme';
+import {MAX_TEXT_SCALE} from '../../styles/typography';
 import AppText from '../Controls/AppText';
 
 interface HeaderProps {
@@ -21,11 +22,18 @@ const Header = ({title, subtitle, leading, trailing}: HeaderProps) => {
       <View style={styles.bar}>
         {leading}
         <View style={[styles.title, !leading && styles.titleAtEdge]}>
-          <AppText role="heading" variant="heading" color="onHeader">
+          <AppText
+            role="heading"
+            variant="heading"
+            color="onHeader"
+            maxFontSizeMultiplier={MAX_TEXT_SCALE.compact}>
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="caption" color="onHeader">
+            <AppText
+              variant="caption"
+              color="onHeader"
+              maxFontSizeMultiplier={MAX_TEXT_SCALE.compact}>
               {subtitle}
             </AppText>
           ) : null}

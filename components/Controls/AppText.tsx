@@ -1,7 +1,7 @@
 import {StyleSheet, Text, type TextProps} from 'react-native';
 import type {ColorName} from '../../styles/colors';
 import {useColors} from '../../styles/theme';
-import {TYPOGRAPHY, type TextVariant} from '../../styles/typography';
+import {MAX_TEXT_SCALE, TYPOGRAPHY, type TextVariant} from '../../styles/typography';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -20,7 +20,7 @@ const AppText = ({variant = 'body', color = 'text', style, ...props}: AppTextPro
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant] ?? MAX_TEXT_SCALE.default}
       {...props}
       style={[styles[variant], {color: colors[color]}, style]}
     />

@@ -2,6 +2,7 @@ import type {IconDefinition} from '@fortawesome/fontawesome-svg-core';
 import {StyleSheet, View} from 'react-native';
 import {RADIUS, SPACING} from '../../styles/metrics';
 import {useColors} from '../../styles/theme';
+import {MAX_TEXT_SCALE} from '../../styles/typography';
 import AppText from './AppText';
 import Icon from './Icon';
 import {TONE_COLORS, type Tone} from './tones';
@@ -17,7 +18,11 @@ const Chip = ({label, tone, icon}: ChipProps) => {
   return (
     <View style={[styles.chip, {backgroundColor: useColors()[surface]}]}>
       {icon && <Icon icon={icon} color={content} size={12} />}
-      <AppText variant="caption" color={content} style={styles.label}>
+      <AppText
+        variant="caption"
+        color={content}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.compact}
+        style={styles.label}>
         {label}
       </AppText>
     </View>

@@ -61,12 +61,19 @@ const Row = ({title, subtitle, icon, children, trailing, isSelected, ...props}: 
 };
 
 const useStyles = createThemedStyles(colors => ({
-  row: {flexDirection: 'row', backgroundColor: colors.surface},
+  // With large text, a trailing button wraps below `main`.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    backgroundColor: colors.surface,
+  },
   main: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
+    minWidth: '55%',
     minHeight: SIZES.touchTarget + SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,

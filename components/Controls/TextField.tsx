@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {RADIUS, SIZES, SPACING} from '../../styles/metrics';
 import {createThemedStyles, useAppColorScheme, useColors} from '../../styles/theme';
-import {TYPOGRAPHY} from '../../styles/typography';
+import {MAX_TEXT_SCALE, TYPOGRAPHY} from '../../styles/typography';
 import type {ErrorCode} from '../../types/errors';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -54,6 +54,7 @@ const TextField = <Values extends FieldValues, Output>({
           autoComplete="off"
           autoCorrect={false}
           keyboardAppearance={useAppColorScheme()}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE.default}
           placeholderTextColor={useColors().textMuted}
           secureTextEntry={isSecret && !isRevealed}
           {...inputProps}
