@@ -46,6 +46,7 @@ const Screen = ({
   }, [scrollResetKey]);
 
   const isLandscapePhone = width >= LANDSCAPE_PHONE.minWidth && height <= LANDSCAPE_PHONE.maxHeight;
+  const maxWidth = isFullWidth ? undefined : SIZES.maxContentWidth;
   const paddingBottom = hasTabBar ? 0 : insets.bottom;
   return (
     <View
@@ -61,10 +62,7 @@ const Screen = ({
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.scrollContent}>
-            <View
-              ref={contentRef}
-              collapsable={false}
-              style={[styles.content, !isFullWidth && styles.readableWidth]}>
+            <View ref={contentRef} collapsable={false} style={[styles.content, {maxWidth}]}>
               <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
             </View>
           </ScrollView>
@@ -72,7 +70,11 @@ const Screen = ({
           children
         )}
       </View>
-      {footer ? <ScreenFooter isBesideContent={isLandscapePhone}>{footer}</ScreenFooter> : null}
+      {footer ? (
+        <ScreenFooter isBesideContent={isLandscapePhone} maxContentWidth={maxWidth}>
+          {footer}
+        </ScreenFooter>
+      ) : null}
     </View>
   );
 };
@@ -89,7 +91,6 @@ const useStyles = createThemedStyles(colors => ({
     padding: SPACING.lg,
     gap: SPACING.lg,
   },
-  readableWidth: {maxWidth: SIZES.maxContentWidth},
 }));
 
 export default Screen;

@@ -1,15 +1,16 @@
 import {useRef, type ReactNode} from 'react';
 import {ScrollView} from 'react-native';
-import {SIZES, SPACING} from '../../styles/metrics';
+import {SPACING} from '../../styles/metrics';
 import {createThemedStyles} from '../../styles/theme';
 
 interface ScreenFooterProps {
   isBesideContent: boolean;
+  maxContentWidth?: number;
   children: ReactNode;
 }
 
 /** Scrolls when notices or large text overflow it, and keeps its last child, the main action, in view. */
-const ScreenFooter = ({isBesideContent, children}: ScreenFooterProps) => {
+const ScreenFooter = ({isBesideContent, maxContentWidth, children}: ScreenFooterProps) => {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollToEnd = () => scrollViewRef.current?.scrollToEnd({animated: false});
@@ -20,7 +21,11 @@ const ScreenFooter = ({isBesideContent, children}: ScreenFooterProps) => {
       keyboardShouldPersistTaps="handled"
       scrollsToTop={false}
       style={[styles.footer, isBesideContent ? styles.sideFooter : styles.bottomFooter]}
-      contentContainerStyle={[styles.content, isBesideContent && styles.sideContent]}
+      contentContainerStyle={[
+        styles.content,
+        {maxWidth: maxContentWidth},
+        isBesideContent && styles.sideContent,
+      ]}
       onContentSizeChange={scrollToEnd}
       onLayout={scrollToEnd}>
       {children}
@@ -36,7 +41,6 @@ const useStyles = createThemedStyles(colors => ({
     alignSelf: 'center',
     gap: SPACING.sm,
     width: '100%',
-    maxWidth: SIZES.maxContentWidth,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
