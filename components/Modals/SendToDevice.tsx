@@ -62,7 +62,10 @@ const SendPanel = ({destination, navigation}: SendPanelProps) => {
         title={t('send.confirmed')}
         message={t('send.confirmedDetail', {name: encoder?.name, maskedKey})}
       />
-      <Button label={t('send.done')} onPress={() => navigation.popTo('Tabs', {screen: 'Stream'})} />
+      <Button
+        label={t('common.done')}
+        onPress={() => navigation.popTo('Tabs', {screen: 'Stream'})}
+      />
     </>
   ) : (
     <>

@@ -39,7 +39,7 @@ const ConnectedScreen = ({
               navigation.dispatch(StackActions.replace(nextStep.name, nextStep.params))
             }
           />
-          <Button label={t('platforms.done')} variant="secondary" onPress={navigation.goBack} />
+          <Button label={t('common.done')} variant="secondary" onPress={navigation.goBack} />
         </>
       }>
       <EmptyState

@@ -8,9 +8,10 @@ import EncoderWarnings from './EncoderWarnings';
 import PlatformNotices from './PlatformNotices';
 import StreamButton from './StreamButton';
 import StreamStatusPanel from './StreamStatusPanel';
+import {useStreamDisplayState} from './useStreamState';
 
 const HomeScreen = () => (
-  <Screen footer={<StreamButton isLarge />}>
+  <Screen footer={<StreamButton isLarge />} scrollResetKey={useStreamDisplayState()}>
     <DeviceNotices />
     <EncoderWarnings />
     <PlatformNotices />
