@@ -1,7 +1,7 @@
 import {expect} from '@playwright/test';
 import {setPhoneConditions, test} from '../../dev/previewFixtures';
 import {answerConsent, createEncoderSetup} from '../support/platformPages';
-import {getShownText, pressButton} from '../support/screenActions';
+import {getButton, getShownText, pressButton} from '../support/screenActions';
 
 test('connects Twitch, sends the stored key offline and goes live with the current one', async ({
   page,
@@ -30,4 +30,18 @@ test('connects Twitch, sends the stored key offline and goes live with the curre
     {serverUrl: config.twitch.ingestUrl, streamKey: twitch.conditions.streamKey},
   ]);
   expect(await page.content()).not.toContain('TestKey');
+
+  // A tap that was aimed at Stop arrives just after Go Live has replaced it.
+  await page.evaluate(() => {
+    new MutationObserver((_records, observer) => {
+      const button = document.querySelector<HTMLElement>('[aria-label^="Go Live"]');
+      if (button) {
+        observer.disconnect();
+        button.click();
+      }
+    }).observe(document.body, {childList: true, subtree: true});
+  });
+  simulation.switchers.atem.pressOff();
+  await getButton(page, /^Go Live/).click({trial: true});
+  expect(simulation.switchers.atem.getCommandCount('StrR')).toBe(1);
 });

@@ -26,7 +26,8 @@ export async function runUntilSettled(promise) {
 
 export function installFakeTimers() {
   beforeEach(() => jest.useFakeTimers({now: SUNDAY_MORNING}));
-  afterEach(() => jest.useRealTimers());
+  // Real timers are not restored: one started by a response in flight would keep Jest running.
+  afterEach(() => jest.clearAllTimers());
 }
 
 /** A running app with helpers for platform tests. It reaches devices only with `hasWifi`. */
@@ -79,6 +80,7 @@ export async function startPlatformApp({hasWifi = false, ...options} = {}) {
       getBroadcastMismatch(
         listBroadcastStatuses(getRecords(), services.encoderMonitor.getState())[0],
         services.activeEncoder.getState().snapshot.stream?.state ?? null,
+        services.broadcastReports.getState(),
       ),
     getStreamErrorCode: () => services.streamControl.store.getState().errorCode,
     sendKey: () =>

@@ -4,16 +4,19 @@ import Chip from '../../Controls/Chip';
 import type {Tone} from '../../Controls/tones';
 import {PLATFORM_ICONS} from '../../Modals/ConnectPlatform/platformIcons';
 
-const TONE_BY_STATE: Record<BroadcastState, Tone> = {
+type ChipState = BroadcastState | 'unknown';
+
+const TONE_BY_STATE: Record<ChipState, Tone> = {
   created: 'neutral',
   ready: 'success',
   live: 'onAir',
   complete: 'neutral',
   failed: 'error',
+  unknown: 'warning',
 };
 
 interface BroadcastStateChipProps {
-  state: BroadcastState;
+  state: ChipState;
 }
 
 const BroadcastStateChip = ({state}: BroadcastStateChipProps) => {

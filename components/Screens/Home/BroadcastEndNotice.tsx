@@ -13,12 +13,7 @@ const BroadcastEndNotice = () => {
   const {isEnding, errorCode} = useStore(store);
   const encoderState = useActiveEncoder(({snapshot}) => snapshot.stream?.state);
   const statuses = useBroadcastStatuses();
-  const heldBroadcast = statuses.find(({isKeyHeld}) => isKeyHeld)?.broadcast;
-  // A broadcast that receives video again ends through Stop, which asks first.
-  const streamingBroadcast = encoderState === 'streaming' ? heldBroadcast : null;
-  const broadcast = useRecords(({broadcasts}) =>
-    broadcasts.find(row => row.isEndPending && row.id !== streamingBroadcast?.id),
-  );
+  const broadcast = useRecords(({broadcasts}) => broadcasts.find(row => row.isEndPending));
 
   if (isEnding && (broadcast || statuses.some(needsBroadcastLookup))) {
     const actions = [{label: t('common.cancel'), onPress: cancelEnding}];

@@ -13,10 +13,12 @@ const PlatformNotices = () => {
   const destination = useActiveDestination();
   const isRunning = useActiveEncoder(({snapshot}) => isEncoderRunning(snapshot));
   const isNotLive = useBroadcastMismatch('notLive') !== null;
+  const isUnconfirmed = useBroadcastMismatch('unconfirmed') !== null;
   const isChanging = useIsStreamChanging();
   return (
     <>
       {isNotLive && !isChanging && <Notice tone="warning" title={t('broadcast.notLive')} />}
+      {isUnconfirmed && !isChanging && <Notice tone="warning" title={t('broadcast.unconfirmed')} />}
       {destination?.kind === 'platform' && <InternetNotice />}
       {destination && isRunning && <StoredKeyNotice destinationId={destination.id} />}
       {accounts.map(({id}) => (

@@ -18,7 +18,11 @@ import BroadcastEndNotice from './BroadcastEndNotice';
 import EndBroadcastButton from './EndBroadcastButton';
 import StopButton from './StopButton';
 import {useBroadcastMismatch, useIsStreamChanging} from './useBroadcastStatus';
+import {useDelayedFlag} from './useDelayedFlag';
 import {useGoLive} from './useGoLive';
+
+/** Go Live replaces Stop and asks nothing, so it ignores a tap that was aimed at Stop. */
+const GO_LIVE_ENABLE_DELAY_MS = 1000;
 
 interface StreamButtonProps {
   isLarge?: boolean;
@@ -31,7 +35,8 @@ const StreamButton = ({isLarge}: StreamButtonProps) => {
   const {operation, errorCode} = useStore(streamControl.store);
   const isRunning = useActiveEncoder(({snapshot}) => isEncoderRunning(snapshot));
   const isChanging = useIsStreamChanging();
-  const notLiveStatus = useBroadcastMismatch('notLive');
+  const sendingStatus = useBroadcastMismatch('notLive', 'unconfirmed');
+  const notLiveStatus = sendingStatus?.isLive ? null : sendingStatus;
   const noVideoStatus = useBroadcastMismatch('encoderStopped', 'noVideo', 'encoderUnknown');
   const activeDestination = useActiveDestination();
   const heldStatus = noVideoStatus?.isKeyHeld ? noVideoStatus : notLiveStatus;
@@ -47,12 +52,13 @@ const StreamButton = ({isLarge}: StreamButtonProps) => {
   const isLostOnAir = encoderErrorCode !== null && noVideoStatus?.isKeyHeld;
   const hasStop = isRunning || operation !== null || isLostOnAir;
   const hasGoLive = !hasStop || (notLiveStatus !== null && !operation);
+  const isGoLiveEnabled = useDelayedFlag(hasGoLive, GO_LIVE_ENABLE_DELAY_MS);
   const hasEnd = !isChanging && !(hasStop && noVideoStatus?.isKeyHeld);
 
   return (
     <>
-      <ErrorNotice errorCode={errorCode} onDismiss={streamControl.dismissError} />
       <BroadcastEndNotice />
+      <ErrorNotice errorCode={errorCode} onDismiss={streamControl.dismissError} />
       {hasGoLive && unavailableCode && unavailableCode !== errorCode && (
         <AppText variant="caption" color="textMuted">
           {t(`errors.${unavailableCode}`)}
@@ -70,7 +76,7 @@ const StreamButton = ({isLarge}: StreamButtonProps) => {
             noVideoStatus?.destination === destination ? 'broadcast.resume' : 'stream.goLive',
           )}
           detail={destination ? t('stream.toDestination', {name: destination.label}) : undefined}
-          disabled={unavailableCode !== null}
+          disabled={unavailableCode !== null || !isGoLiveEnabled}
           onPress={goLive}
         />
       )}

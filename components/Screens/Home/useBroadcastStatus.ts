@@ -14,10 +14,12 @@ export function useBroadcastStatuses(): BroadcastStatus[] {
 
 /** The first YouTube account that has one of `mismatches`. */
 export function useBroadcastMismatch(...mismatches: BroadcastMismatch[]): BroadcastStatus | null {
-  const isKeyKnown = useStore(useServices().encoderMonitor, state => !!state.heldDestinationIds);
+  const {encoderMonitor, broadcastReports} = useServices();
+  const reports = useStore(broadcastReports);
+  const isKeyKnown = useStore(encoderMonitor, state => !!state.heldDestinationIds);
   const encoderState = useActiveEncoder(({snapshot}) => snapshot.stream?.state ?? null);
   const hasMismatch = (status: BroadcastStatus) => {
-    const mismatch = getBroadcastMismatch(status, isKeyKnown ? encoderState : null);
+    const mismatch = getBroadcastMismatch(status, isKeyKnown ? encoderState : null, reports);
     return mismatch && mismatches.includes(mismatch);
   };
   return useBroadcastStatuses().find(hasMismatch) ?? null;

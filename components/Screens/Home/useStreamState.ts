@@ -8,7 +8,7 @@ import {useBroadcastMismatch, useBroadcastStatuses} from './useBroadcastStatus';
 export type StreamDisplayState = EncoderState | 'noDevice' | 'unknown' | 'noEncoder' | 'notLive';
 
 export function useStreamDisplayState(): StreamDisplayState {
-  const isNotLive = useBroadcastMismatch('notLive') !== null;
+  const isNotLive = useBroadcastMismatch('notLive', 'unconfirmed') !== null;
   const hasYouTubeAccount = useBroadcastStatuses().length > 0;
   const isComparingKey = useHeldDestination() === undefined;
   const state = useActiveEncoder(({switcher, snapshot}) => {

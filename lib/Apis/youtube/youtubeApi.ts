@@ -124,7 +124,12 @@ export function createYouTubeApi(httpClient: HttpClient, config: YouTubeConfig):
     listItems(context, 'liveStreams', {part: STREAM_PARTS, ...filter}, streamSchema);
 
   const listBroadcasts = (context: RequestContext, filter: Query): Promise<RemoteBroadcast[]> =>
-    listItems(context, 'liveBroadcasts', {part: BROADCAST_PARTS, ...filter}, broadcastSchema);
+    listItems(
+      context,
+      'liveBroadcasts',
+      {part: BROADCAST_PARTS, broadcastType: 'all', ...filter},
+      broadcastSchema,
+    );
 
   const postBroadcast = (
     context: RequestContext,
@@ -177,8 +182,7 @@ export function createYouTubeApi(httpClient: HttpClient, config: YouTubeConfig):
     getAppStream,
     getStream: async (context, id) => (await listStreams(context, {id}))[0] ?? null,
     getBroadcast: async (context, id) => (await listBroadcasts(context, {id}))[0] ?? null,
-    listBroadcasts: (context, broadcastStatus) =>
-      listBroadcasts(context, {broadcastStatus, broadcastType: 'all'}),
+    listBroadcasts: (context, broadcastStatus) => listBroadcasts(context, {broadcastStatus}),
     insertBroadcast(context, {title, visibility, scheduledAt}) {
       const body = {
         snippet: {title, scheduledStartTime: scheduledAt},

@@ -7,6 +7,7 @@ import {AppError} from '../../Helpers/appError';
 import {findCurrentBroadcast, isBroadcastOpen} from '../../Helpers/broadcasts';
 import {findRow, patchRow} from '../../Helpers/rows';
 import type {RecordService} from '../records';
+import type {BroadcastReports} from './broadcastReports';
 import {applyIngest} from './platformDestination';
 
 const STATE_BY_STATUS: Record<RemoteBroadcast['status'], BroadcastState> = {
@@ -35,7 +36,7 @@ export interface BroadcastRows {
   ): Promise<Broadcast>;
   /** Stores YouTube's report; `remote` is `null` for a deleted broadcast. */
   updateBroadcast(
-    broadcastId: string,
+    broadcast: Pick<Broadcast, 'id' | 'accountId'>,
     remote: RemoteBroadcast | null,
     stream?: BoundStream,
   ): Promise<void>;
@@ -47,7 +48,11 @@ export function summarizeBroadcast(remote: RemoteBroadcast): BroadcastSummary {
   return {remoteBroadcastId: id, title, visibility, scheduledAt, state: STATE_BY_STATUS[status]};
 }
 
-export function createBroadcastRows(records: RecordService, youtube: YouTubeApi): BroadcastRows {
+export function createBroadcastRows(
+  records: RecordService,
+  youtube: YouTubeApi,
+  reports: BroadcastReports,
+): BroadcastRows {
   function patchBroadcast(
     id: string,
     changes: Partial<Broadcast>,
@@ -95,10 +100,13 @@ export function createBroadcastRows(records: RecordService, youtube: YouTubeApi)
             : destinations,
         };
       });
+      reports.recordReport(accountId);
       return broadcast;
     },
-    updateBroadcast: (id, remote, stream) =>
-      patchBroadcast(id, remote ? summarizeBroadcast(remote) : {state: 'failed'}, stream),
+    async updateBroadcast({id, accountId}, remote, stream) {
+      await patchBroadcast(id, remote ? summarizeBroadcast(remote) : {state: 'failed'}, stream);
+      reports.recordReport(accountId);
+    },
     setEndPending: (id, isEndPending) => patchBroadcast(id, {isEndPending}),
   };
 }

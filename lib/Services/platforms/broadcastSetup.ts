@@ -115,7 +115,7 @@ export function createBroadcastSetup({
       context => resolveStream(context, inserted),
       signal,
     );
-    await rows.updateBroadcast(id, remote, stream);
+    await rows.updateBroadcast({id, accountId}, remote, stream);
     // A rejection here would make the user create the broadcast a second time.
     await activateDestination(accountId, {
       lastBroadcastTitle: normalizeLine(values.title),
@@ -168,7 +168,7 @@ export function createBroadcastSetup({
       const isStored =
         stream?.streamId === remoteStreamId &&
         (await isIngestStored(records, accountId, stream.ingest));
-      await rows.updateBroadcast(id, remote, isStored ? undefined : stream);
+      await rows.updateBroadcast({id, accountId}, remote, isStored ? undefined : stream);
       return stream !== undefined;
     },
   };

@@ -2,6 +2,7 @@ import type {Broadcast, Ingest} from '../../../types/platforms';
 import type {YouTubeApi} from '../../Apis/youtube/youtubeApi';
 import {findOpenBroadcast, isBroadcastOpen} from '../../Helpers/broadcasts';
 import type {RecordService} from '../records';
+import type {BroadcastReports} from './broadcastReports';
 import type {BoundStream, BroadcastRows} from './broadcastRows';
 import type {TokenService} from './tokens';
 
@@ -14,17 +15,21 @@ export interface BroadcastSync {
     isEncoderKey: (ingest: Ingest) => boolean,
     signal: AbortSignal,
   ): Promise<Broadcast | null>;
+  /** True when another broadcast is live on the stream of `broadcast`. */
+  isStreamInUse(broadcast: Broadcast, signal: AbortSignal): Promise<boolean>;
 }
 
 export function createBroadcastSync({
   youtube,
   tokens,
   rows,
+  reports,
   records,
 }: {
   youtube: YouTubeApi;
   tokens: TokenService;
   rows: BroadcastRows;
+  reports: BroadcastReports;
   records: RecordService;
 }): BroadcastSync {
   async function fetchStream(
@@ -50,7 +55,11 @@ export function createBroadcastSync({
         signal,
       );
       const newStreamId = remote && remote.streamId !== remoteStreamId ? remote.streamId : null;
-      await rows.updateBroadcast(id, remote, await fetchStream(accountId, newStreamId, signal));
+      await rows.updateBroadcast(
+        {id, accountId},
+        remote,
+        await fetchStream(accountId, newStreamId, signal),
+      );
     },
 
     async adoptLiveBroadcast(accountId, isEncoderKey, signal) {
@@ -69,14 +78,27 @@ export function createBroadcastSync({
         if (stream && isEncoderKey(stream.ingest)) {
           const current = findOpenBroadcast(records.store.getState().broadcasts, accountId);
           if (current?.remoteBroadcastId === remote.id) {
-            await rows.updateBroadcast(current.id, remote, stream);
+            await rows.updateBroadcast(current, remote, stream);
           } else {
             await rows.addBroadcast(accountId, remote, stream);
           }
           return findOpenBroadcast(records.store.getState().broadcasts, accountId);
         }
       }
+      reports.recordReport(accountId);
       return null;
     },
+
+    isStreamInUse: ({accountId, remoteBroadcastId, remoteStreamId}, signal) =>
+      tokens.runAuthorized(
+        accountId,
+        async context => {
+          const other = (await youtube.listBroadcasts(context, 'active')).find(
+            ({id, streamId}) => id !== remoteBroadcastId && streamId === remoteStreamId,
+          );
+          return !!other && (await youtube.getBroadcast(context, other.id))?.status === 'live';
+        },
+        signal,
+      ),
   };
 }

@@ -2,7 +2,7 @@ import type {Broadcast} from '../../../types/platforms';
 import type {TransitionTarget, YouTubeApi} from '../../Apis/youtube/youtubeApi';
 import type {RemoteBroadcast} from '../../Apis/youtube/youtubeResources';
 import {AppError, ignoreError} from '../../Helpers/appError';
-import {getBackoffDelayMs, waitForDelay} from '../../Helpers/timing';
+import {getBackoffDelayMs, waitForDelay, waitForPromise} from '../../Helpers/timing';
 import type {BroadcastRows} from './broadcastRows';
 import {recoverFrom} from './retries';
 import type {TokenService} from './tokens';
@@ -23,6 +23,7 @@ export interface BroadcastTransitions {
    * the row has `isEndPending`.
    */
   completeBroadcast(broadcast: Broadcast, signal?: AbortSignal): Promise<void>;
+  clearEndPending(broadcastId: string): Promise<void>;
 }
 
 function getStepToLive({status, needsTesting}: RemoteBroadcast): NextStep {
@@ -63,6 +64,9 @@ export function createBroadcastTransitions({
   tokens: TokenService;
   rows: BroadcastRows;
 }): BroadcastTransitions {
+  /** Outlasts a cancellation: until YouTube responds, it can report the previous status. */
+  let lastTransition: Promise<unknown> = Promise.resolve();
+
   /** Reads the status before each request, so that a retry or a second phone repeats nothing. */
   async function runTransitions(
     {id, accountId, remoteBroadcastId}: Broadcast,
@@ -79,7 +83,10 @@ export function createBroadcastTransitions({
           if (step === 'done' || step === 'wait' || refusalCount === MAX_REFUSAL_COUNT) {
             return remote;
           }
-          return youtube.transitionBroadcast(context, remoteBroadcastId, step).catch(
+          const {accessToken} = context;
+          const transition = youtube.transitionBroadcast({accessToken}, remoteBroadcastId, step);
+          lastTransition = transition.catch(ignoreError);
+          return waitForPromise(transition, signal).catch(
             recoverFrom('transitionRefused', () => {
               refusalCount++;
               return remote;
@@ -89,9 +96,10 @@ export function createBroadcastTransitions({
         signal,
       );
 
+    await waitForPromise(lastTransition, signal);
     for (let pollIndex = 0; pollIndex < MAX_TRANSITION_POLL_COUNT; pollIndex++) {
       const remote = await advanceBroadcast();
-      await rows.updateBroadcast(id, remote);
+      await rows.updateBroadcast({id, accountId}, remote);
       if (!remote || getNextStep(remote) === 'done') {
         return remote;
       }
@@ -123,7 +131,6 @@ export function createBroadcastTransitions({
 
   return {
     async transitionToLive(broadcast, signal) {
-      await rows.setEndPending(broadcast.id, false);
       if (broadcast.state === 'live') {
         return;
       }
@@ -140,5 +147,7 @@ export function createBroadcastTransitions({
       await runTransitions(broadcast, remote => getStepToComplete(remote, broadcast), signal);
       await rows.setEndPending(broadcast.id, false);
     },
+
+    clearEndPending: broadcastId => rows.setEndPending(broadcastId, false),
   };
 }

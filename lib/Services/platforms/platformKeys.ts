@@ -13,6 +13,12 @@ import type {BroadcastSetup} from './broadcastSetup';
 import {applyIngest, isIngestStored} from './platformDestination';
 import type {TokenService} from './tokens';
 
+/**
+ * For requests whose failure Send and Go Live tolerate. On iOS `hasInternet` is also true on a Wi-Fi
+ * without an uplink, where requests only time out.
+ */
+export const OPTIONAL_REQUEST_TIMEOUT_MS = 4000;
+
 interface PlatformKeyState {
   /** Set when the last `refreshKey` fell back to that destination's stored key. */
   fallbackDestinationId: string | null;
@@ -78,15 +84,16 @@ export function createPlatformKeyService({
       if (!account) {
         return destination;
       }
+      const {keyRef} = getStoredRow();
+      const hasStoredKey = Boolean(keyRef && (await records.getSecret(keyRef)));
       try {
         await runWithTimeout(
-          REQUEST_TIMEOUT_MS,
+          hasStoredKey ? OPTIONAL_REQUEST_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
           fetchSignal => fetchKey(account, fetchSignal),
           signal,
         );
       } catch (error) {
-        const {keyRef} = getStoredRow();
-        if (signal.aborted || !keyRef || !(await records.getSecret(keyRef))) {
+        if (signal.aborted || !hasStoredKey) {
           throw error;
         }
         store.setState({fallbackDestinationId: destination.id});

@@ -1,10 +1,12 @@
 import type {Adapters} from '../../../types/adapters';
+import type {ReadonlyStore} from '../../../types/store';
 import {createTwitchApi} from '../../Apis/twitch/twitchApi';
 import {createYouTubeApi} from '../../Apis/youtube/youtubeApi';
 import type {CoreServices} from '../coreServices';
 import {createAccountService, type AccountService} from './accounts';
 import {startAccountVerification} from './accountVerification';
 import {createTwitchAuthorizer, createYouTubeAuthorizer} from './authorization';
+import {createBroadcastReports, type BroadcastReportState} from './broadcastReports';
 import {createBroadcastRows} from './broadcastRows';
 import {createBroadcastSetup, type BroadcastSetup} from './broadcastSetup';
 import {createBroadcastSync, type BroadcastSync} from './broadcastSync';
@@ -16,6 +18,7 @@ import {createTokenService} from './tokens';
 export interface PlatformServices {
   accounts: AccountService;
   broadcasts: BroadcastSetup & BroadcastSync & BroadcastTransitions;
+  broadcastReports: ReadonlyStore<BroadcastReportState>;
   platformKeys: PlatformKeyService;
   templates: TemplateService;
 }
@@ -32,7 +35,9 @@ export function createPlatformServices(
     twitch: createTwitchAuthorizer({...core, twitch, links: system.links}),
   };
   const tokens = createTokenService({...core, apis});
-  const dependencies = {...core, ...apis, tokens, rows: createBroadcastRows(core.records, youtube)};
+  const reports = createBroadcastReports(core.lifecycle);
+  const rows = createBroadcastRows(core.records, youtube, reports);
+  const dependencies = {...core, ...apis, tokens, rows, reports};
   const setup = createBroadcastSetup(dependencies);
   core.lifecycle.registerTask(() => startAccountVerification(dependencies));
 
@@ -43,6 +48,7 @@ export function createPlatformServices(
       ...createBroadcastSync(dependencies),
       ...createBroadcastTransitions(dependencies),
     },
+    broadcastReports: reports.store,
     platformKeys: createPlatformKeyService({...core, apis, tokens, setup}),
     templates: createTemplateService(core),
   };

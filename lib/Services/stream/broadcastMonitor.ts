@@ -6,14 +6,13 @@ import {isEncoderRunning} from '../../Helpers/switcherSnapshot';
 import {waitForDelay, waitForState} from '../../Helpers/timing';
 import type {CoreServices} from '../coreServices';
 import type {DeviceServices} from '../devices/deviceServices';
+import {POLL_INTERVAL_MS} from '../platforms/broadcastReports';
 import type {PlatformServices} from '../platforms/platformServices';
 import type {BroadcastEndingService} from './broadcastEnding';
 import {createKeyMatcher, listBroadcastStatuses, needsBroadcastLookup} from './broadcastStatus';
 import type {EncoderMonitorState} from './encoderMonitor';
 import type {StreamControlService} from './streamControl';
 
-/** All installs share one daily quota, so a show in progress is polled rarely. */
-const POLL_INTERVAL_MS = 180000;
 /** While encoder and broadcast disagree, another phone or YouTube Studio may be mid-transition. */
 const FOLLOW_UP_DELAYS_MS = [2000, 4000, 8000, 16000, 60000];
 

@@ -3,6 +3,7 @@ import type {Destination, StoredRecords} from '../../../types/records';
 import type {EncoderState} from '../../../types/switcher';
 import {findAccountDestination, findOpenBroadcast} from '../../Helpers/broadcasts';
 import type {ActiveDevice} from '../devices/activeDevice';
+import type {BroadcastReportState} from '../platforms/broadcastReports';
 import type {EncoderMonitorState} from './encoderMonitor';
 
 /** How a YouTube account's open broadcast relates to the active encoder. */
@@ -18,10 +19,16 @@ export interface BroadcastStatus {
 }
 
 /**
- * `notLive`: video is sent, but no broadcast is live. The other values describe a live broadcast:
- * its encoder is idle, runs without delivering video to it, or is not connected.
+ * `notLive`: video is sent, but no broadcast is live. `unconfirmed`: video is sent, and YouTube has
+ * not reported recently. The other values describe a live broadcast: its encoder is idle, runs
+ * without delivering video to it, or is not connected.
  */
-export type BroadcastMismatch = 'notLive' | 'encoderStopped' | 'noVideo' | 'encoderUnknown';
+export type BroadcastMismatch =
+  | 'notLive'
+  | 'unconfirmed'
+  | 'encoderStopped'
+  | 'noVideo'
+  | 'encoderUnknown';
 
 export function listBroadcastStatuses(
   {accounts, destinations, broadcasts}: StoredRecords,
@@ -48,10 +55,14 @@ export function listBroadcastStatuses(
 
 /** `encoderState` is `null` while the encoder's state or key is unknown. */
 export function getBroadcastMismatch(
-  {broadcast, isLive, isKeyHeld}: BroadcastStatus,
+  {account, broadcast, isLive, isKeyHeld}: BroadcastStatus,
   encoderState: EncoderState | null,
+  {confirmedAccountIds}: BroadcastReportState,
 ): BroadcastMismatch | null {
   if (isKeyHeld && encoderState === 'streaming') {
+    if (!confirmedAccountIds.includes(account.id)) {
+      return 'unconfirmed';
+    }
     return isLive ? null : 'notLive';
   }
   if (!isLive || broadcast?.isEndPending) {

@@ -1,15 +1,13 @@
 import type {Broadcast} from '../../../types/platforms';
 import type {Destination, StoredRecords} from '../../../types/records';
-import {AppError} from '../../Helpers/appError';
+import {AppError, ignoreError} from '../../Helpers/appError';
 import {findOpenBroadcast, isPlannedForAnotherDay} from '../../Helpers/broadcasts';
 import {findRow} from '../../Helpers/rows';
 import {runWithTimeout, waitForState} from '../../Helpers/timing';
 import type {CoreServices} from '../coreServices';
 import type {DeviceServices} from '../devices/deviceServices';
+import {OPTIONAL_REQUEST_TIMEOUT_MS} from '../platforms/platformKeys';
 import type {PlatformServices} from '../platforms/platformServices';
-
-/** Keeps a phone that was suspended during Go Live from starting the broadcast much later. */
-const START_TIMEOUT_MS = 5 * 60000;
 
 export type BroadcastQuestion =
   | {type: 'signIn'}
@@ -21,7 +19,7 @@ export interface BroadcastSteps {
   getQuestion(destination: Destination): BroadcastQuestion | null;
   /** Runs after the key has been refreshed and before the encoder starts. */
   prepareBroadcast(destination: Destination, signal: AbortSignal): Promise<Broadcast | null>;
-  /** Resolves when YouTube reports `broadcast` as live. */
+  /** Resolves when YouTube reports `broadcast` as live. The caller aborts `signal` afterwards. */
   startBroadcast(broadcast: Broadcast, signal: AbortSignal): Promise<void>;
 }
 
@@ -48,6 +46,24 @@ export function createBroadcastSteps({
   async function rejectWhenEncoderStops(signal: AbortSignal): Promise<never> {
     await waitForState(activeEncoder, ({snapshot}) => snapshot.stream?.state === 'idle', signal);
     throw new AppError('encoderStoppedEarly', 'the encoder stopped before the broadcast was live');
+  }
+
+  /** A failed check does not keep the encoder from starting. */
+  async function requireUnusedStream(
+    broadcast: Broadcast,
+    parentSignal: AbortSignal,
+  ): Promise<void> {
+    const isInUse = await runWithTimeout(
+      OPTIONAL_REQUEST_TIMEOUT_MS,
+      signal => broadcasts.isStreamInUse(broadcast, signal),
+      parentSignal,
+    ).catch(ignoreError);
+    if (isInUse) {
+      throw new AppError(
+        'otherBroadcastLive',
+        `stream ${broadcast.remoteStreamId} has another live broadcast`,
+      );
+    }
   }
 
   return {
@@ -97,18 +113,16 @@ export function createBroadcastSteps({
           await broadcasts.completeBroadcast(row, signal);
         }
       }
+      if (broadcast.state !== 'live') {
+        await requireUnusedStream(broadcast, signal);
+      }
       return broadcast;
     },
 
-    startBroadcast: (broadcast, parentSignal) =>
-      runWithTimeout(
-        START_TIMEOUT_MS,
-        signal =>
-          Promise.race([
-            broadcasts.transitionToLive(broadcast, signal),
-            rejectWhenEncoderStops(signal),
-          ]),
-        parentSignal,
-      ),
+    startBroadcast: (broadcast, signal) =>
+      Promise.race([
+        broadcasts.transitionToLive(broadcast, signal),
+        rejectWhenEncoderStops(signal),
+      ]),
   };
 }

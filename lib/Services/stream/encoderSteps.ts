@@ -7,6 +7,7 @@ import {isEncoderRunning} from '../../Helpers/switcherSnapshot';
 import {throwIfAborted, waitForState} from '../../Helpers/timing';
 import type {ActiveDevice} from '../devices/activeDevice';
 import {sendConfirmedCommand} from '../devices/confirmedCommand';
+import {recoverFrom} from '../platforms/retries';
 
 export interface UsableEncoder {
   switcher: Switcher;
@@ -52,24 +53,34 @@ export async function startEncoder(
   }
 }
 
+export function stopEncoder({connection, snapshot}: ActiveDevice): Promise<void> {
+  return sendConfirmedCommand(connection, {type: 'stopStreaming'}).catch(
+    recoverFrom('deviceNotConnected', () => {
+      throw new AppError('stopNotSent', `connectionState is ${snapshot.connectionState}`);
+    }),
+  );
+}
+
 /** Keeps waiting while the link is lost, since the device connects to its server by itself. */
 export async function waitUntilStreaming(
   activeEncoder: ReadonlyStore<ActiveDevice>,
-  switcherId: string,
   signal: AbortSignal,
 ): Promise<void> {
-  const {switcher, snapshot} = await waitForState(
+  const {snapshot} = await waitForState(
     activeEncoder,
-    device =>
-      device.switcher?.id !== switcherId ||
-      device.snapshot.stream?.state === 'streaming' ||
-      device.snapshot.stream?.state === 'idle',
+    ({snapshot: {stream}}) => stream?.state === 'streaming' || stream?.state === 'idle',
     signal,
   );
-  if (switcher?.id !== switcherId) {
-    throw new AppError('cancelled', `switcherId ${switcherId} is no longer the encoder`);
-  }
   if (!isEncoderRunning(snapshot)) {
     throw new AppError('streamNotStarted', 'the encoder returned to idle before it streamed');
   }
+}
+
+export async function rejectWhenEncoderChanges(
+  activeEncoder: ReadonlyStore<ActiveDevice>,
+  signal: AbortSignal,
+): Promise<never> {
+  const switcherId = activeEncoder.getState().switcher?.id;
+  await waitForState(activeEncoder, ({switcher}) => switcher?.id !== switcherId, signal);
+  throw new AppError('cancelled', `switcherId ${switcherId} is no longer the encoder`);
 }

@@ -3,16 +3,25 @@ import type {ErrorCode} from '../../../types/errors';
 import type {Destination, Switcher} from '../../../types/records';
 import type {ReadonlyStore} from '../../../types/store';
 import type {StreamSettings} from '../../../types/switcher';
-import {getErrorCode} from '../../Helpers/appError';
-import {throwIfAborted} from '../../Helpers/timing';
+import {AppError, getErrorCode} from '../../Helpers/appError';
+import {isEncoderRunning} from '../../Helpers/switcherSnapshot';
+import {runWithTimeout, throwIfAborted} from '../../Helpers/timing';
 import type {CoreServices} from '../coreServices';
-import {sendConfirmedCommand} from '../devices/confirmedCommand';
 import type {DeviceServices} from '../devices/deviceServices';
 import type {PlatformServices} from '../platforms/platformServices';
 import type {BroadcastEndingService} from './broadcastEnding';
 import type {BroadcastQuestion, BroadcastSteps} from './broadcastSteps';
 import type {DestinationService} from './destinations';
-import {requireEncoder, startEncoder, waitUntilStreaming} from './encoderSteps';
+import {
+  rejectWhenEncoderChanges,
+  requireEncoder,
+  startEncoder,
+  stopEncoder,
+  waitUntilStreaming,
+} from './encoderSteps';
+
+/** Keeps a phone that was suspended during Go Live from continuing it much later. */
+const START_TIMEOUT_MS = 5 * 60000;
 
 /** What the user must settle before Go Live can continue. */
 export type GoLiveQuestion =
@@ -124,7 +133,7 @@ export function createStreamControlService(
     const settings = await fetchStreamSettings(destination, signal);
     const broadcast = await broadcastSteps.prepareBroadcast(destination, signal);
     await startEncoder(encoder, settings, signal);
-    await waitUntilStreaming(activeEncoder, switcher.id, signal);
+    await waitUntilStreaming(activeEncoder, signal);
     if (broadcast) {
       await broadcastSteps.startBroadcast(broadcast, signal);
     }
@@ -136,10 +145,21 @@ export function createStreamControlService(
     store.setState(store.getInitialState());
   });
 
+  lifecycle.registerTask(() =>
+    activeEncoder.subscribe(({snapshot}) => {
+      if (snapshot.stream?.state === 'idle' && store.getState().errorCode === 'stopNotSent') {
+        store.setState({errorCode: null});
+      }
+    }),
+  );
+
   return {
     store,
     async sendDestination(destination, signal) {
       const {switcher, connection} = requireEncoder(activeEncoder.getState());
+      if (isEncoderRunning(connection.store.getState())) {
+        throw new AppError('alreadyStreaming', `switcher ${switcher.id} is streaming`);
+      }
       const settings = await fetchStreamSettings(destination, signal);
       await switchers.confirmSwitcher(switcher.id);
       throwIfAborted(signal);
@@ -154,13 +174,19 @@ export function createStreamControlService(
               await destinations.selectDestination(destinationId);
               throwIfAborted(signal);
             }
-            return runStartSteps(consents, signal);
+            return runWithTimeout(
+              START_TIMEOUT_MS,
+              stepSignal =>
+                Promise.race([
+                  runStartSteps(consents, stepSignal),
+                  rejectWhenEncoderChanges(activeEncoder, stepSignal),
+                ]),
+              signal,
+            );
           }),
     stopStream: () =>
       broadcastEnding.endEncoderBroadcast(
-        runOperation('stopping', () =>
-          sendConfirmedCommand(activeEncoder.getState().connection, {type: 'stopStreaming'}),
-        ),
+        runOperation('stopping', () => stopEncoder(activeEncoder.getState())),
       ),
     dismissError: () => store.setState({errorCode: null}),
   };

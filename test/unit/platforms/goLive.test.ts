@@ -111,6 +111,17 @@ describe('starts no encoder', () => {
     expect(await app.goLive()).toEqual({type: 'signIn'});
   });
 
+  it('while another phone’s broadcast is still live on the same stream', async () => {
+    await app.createBroadcast({visibility: 'private'});
+    const boundStreamId = app.youtube.streams[0].id;
+    const settings = {title: 'Morning', privacyStatus: 'public', enableMonitorStream: false};
+    app.youtube.addBroadcast({...settings, boundStreamId}).lifeCycleStatus = 'live';
+
+    await app.goLive();
+
+    expect(app.getStreamErrorCode()).toBe('otherBroadcastLive');
+  });
+
   it('for a broadcast that was deleted in YouTube Studio', async () => {
     await app.createBroadcast();
     app.youtube.deleteBroadcast(app.youtube.getBroadcasts()[0].id);

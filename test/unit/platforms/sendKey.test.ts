@@ -1,5 +1,6 @@
 import {FAULTS, ROUTES} from '../../support/fakePlatformApi';
 import {DAY_MS, installFakeTimers, startStreamingApp} from '../../support/platformApp';
+import {getOutcome} from '../../support/showApp';
 
 installFakeTimers();
 
@@ -31,6 +32,19 @@ it.each([
 
   expect(app.atem.getState().streamKey).toBe(storedKey);
   expect(getFallbackId(app)).toBe(app.destinationId);
+});
+
+it('refuses a streaming device within 3 s although the platform does not answer', async () => {
+  const app = await startStreamingApp('twitch');
+  await app.goLive();
+  app.api.injectFault(ROUTES.twitchKey, FAULTS.timeout);
+
+  const sending = app.services.streamControl.sendDestination(
+    app.getRecords().destinations[0],
+    new AbortController().signal,
+  );
+
+  expect(await getOutcome(sending, 3000)).toBe('alreadyStreaming');
 });
 
 it('names the cause when the key can be neither fetched nor read', async () => {

@@ -118,8 +118,16 @@ it('ends the broadcast and reports the encoder when its link is lost', async () 
 
   await app.stopStream();
 
-  expect(app.getStreamErrorCode()).toBe('deviceNotConnected');
+  expect(app.getStreamErrorCode()).toBe('stopNotSent');
   expect(app.getRemoteStatuses()).toEqual(['complete']);
+
+  app.atem.setPlugged(true);
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(app.getStreamErrorCode()).toBe('stopNotSent');
+
+  app.atem.pressOff();
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(app.getStreamErrorCode()).toBeNull();
 });
 
 it.each([
