@@ -43,7 +43,7 @@ export function createTours(
     stream: [
       ['open Send to device', getButton(screens.SendToDevice), getButton(texts.send.send)],
       ['Send', getButton(texts.send.send), getText(texts.send.confirmed)],
-      ['open Home', getButton(texts.send.done), goLive],
+      ['open Home', getButton(common.done), goLive],
       ['Go Live', goLive, getButton(matchStart(stream.stop))],
       ['ask to stop', getButton(stream.stop), getButton(stream.stopConfirm)],
       ['Stop', getButton(stream.stopConfirm), goLive],
