@@ -3,6 +3,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
+import {MAX_TEXT_SCALE} from '../../styles/typography';
 import AppText from '../Controls/AppText';
 import Icon from '../Controls/Icon';
 import {useAnnouncement} from '../Controls/useAnnouncement';
@@ -28,7 +29,11 @@ const StreamWarningBanner = () => {
   return (
     <View role="alert" style={bannerStyle}>
       <Icon icon={faTriangleExclamation} color="warning" size={22} />
-      <AppText variant="label" color="warning" maxFontSizeMultiplier={1.4} style={styles.message}>
+      <AppText
+        variant="label"
+        color="warning"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.compact}
+        style={styles.message}>
         {message}
       </AppText>
     </View>
