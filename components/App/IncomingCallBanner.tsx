@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {useStore} from 'zustand';
 import {getCallTitle} from '../../lib/Services/tally/tallyTexts';
 import {createThemedStyles} from '../../styles/theme';
+import {MAX_TEXT_SCALE} from '../../styles/typography';
 import AppText from '../Controls/AppText';
 import FlashOverlay from '../Controls/FlashOverlay';
 import Icon from '../Controls/Icon';
@@ -38,10 +39,10 @@ const IncomingCallBanner = () => {
         <AppText
           variant={title.length > MAX_HEADING_LENGTH ? 'key' : 'heading'}
           color="onCall"
-          maxFontSizeMultiplier={1.4}>
+          maxFontSizeMultiplier={MAX_TEXT_SCALE.compact}>
           {title}
         </AppText>
-        <AppText variant="caption" color="onCall" maxFontSizeMultiplier={1.4}>
+        <AppText variant="caption" color="onCall" maxFontSizeMultiplier={MAX_TEXT_SCALE.compact}>
           {t('incomingCall.dismissHint')}
         </AppText>
       </View>

@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 import axe from 'axe-core';
-import {test} from '../../dev/previewFixtures';
+import {setPhoneConditions, test} from '../../dev/previewFixtures';
 import {createTourSetup} from '../../dev/tour/tourSetup';
 import {createTours, TOUR_NAMES} from '../../dev/tour/tourSteps';
 import {TRANSLATIONS} from '../../locales';
@@ -85,4 +85,21 @@ test('acceptance 12: onboarding is German, dark and accessible', async ({page, o
 
   await expect(getShownText(page, TRANSLATIONS.de.onboarding.title)).toBeVisible();
   await checkScreen(page, 'onboarding');
+});
+
+test('acceptance 12: the tabs are German, dark and accessible while offline', async ({
+  page,
+  openApp,
+  simulation,
+}) => {
+  const {connection, tabs} = TRANSLATIONS.de;
+  await openApp(createTourSetup(simulation, 2, {language: 'de', theme: 'dark', tallyInputId: 2}));
+  await expect(getShownText(page, connection.connected)).toBeVisible();
+  await setPhoneConditions(page, {hasWifi: false, hasInternet: false, allowsNotifications: false});
+  await expect(getShownText(page, connection.lost)).toBeVisible();
+
+  for (const tabName of [tabs.stream, tabs.switcher, tabs.tally]) {
+    await openTab(page, tabName);
+    await checkScreen(page, tabName);
+  }
 });

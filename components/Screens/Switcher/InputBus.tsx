@@ -59,6 +59,7 @@ interface KeyRowsProps extends InputBusProps {
 const KeyRows = ({bus, rows, minKeyWidth}: KeyRowsProps) => (
   <ScrollView
     horizontal
+    tabIndex={0}
     alwaysBounceHorizontal={false}
     contentContainerStyle={[styles.rows, {minWidth: rows[0].length * (minKeyWidth + SPACING.xs)}]}>
     {rows

@@ -4,12 +4,12 @@ import {StyleSheet, View} from 'react-native';
 import type {ColorName} from '../../../styles/colors';
 import {RADIUS, SPACING} from '../../../styles/metrics';
 import {useColors} from '../../../styles/theme';
+import {MAX_TEXT_SCALE} from '../../../styles/typography';
 import AppText from '../../Controls/AppText';
 import Icon from '../../Controls/Icon';
 import RetryKey, {RETRY_KEY_WIDTH} from './RetryKey';
 
 const IDLE_PALETTE = {surface: 'scrim', content: 'onHeader'} as const;
-const MAX_TEXT_SCALE = 1.4;
 
 interface CallPlateProps {
   icon: IconDefinition;
@@ -26,7 +26,7 @@ interface CallPlateProps {
 const CallPlate = ({icon, title, subtitle, detail, palette, children, onRetry}: CallPlateProps) => {
   const colors = useColors();
   const {surface, content} = palette ?? IDLE_PALETTE;
-  const textProps = {color: content, maxFontSizeMultiplier: MAX_TEXT_SCALE};
+  const textProps = {color: content, maxFontSizeMultiplier: MAX_TEXT_SCALE.compact};
   return (
     <View style={styles.container}>
       <View

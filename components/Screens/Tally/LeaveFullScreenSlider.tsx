@@ -6,6 +6,7 @@ import {Animated, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {RADIUS, SIZES, SPACING} from '../../../styles/metrics';
 import {createThemedStyles} from '../../../styles/theme';
+import {MAX_TEXT_SCALE} from '../../../styles/typography';
 import AppText from '../../Controls/AppText';
 import {getGestureAccessibilityProps} from '../../Controls/gestureAccessibility';
 import Icon from '../../Controls/Icon';
@@ -44,7 +45,11 @@ const LeaveFullScreenSlider = () => {
       {...getGestureAccessibilityProps(t('tally.leaveFullScreen'), leaveFullScreen)}
       style={styles.track}
       onLayout={event => setMaxTravel(event.nativeEvent.layout.width - THUMB_WIDTH)}>
-      <AppText variant="caption" color="onHeader" maxFontSizeMultiplier={1.4} style={styles.label}>
+      <AppText
+        variant="caption"
+        color="onHeader"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.compact}
+        style={styles.label}>
         {t('tally.slideToLeave')}
       </AppText>
       <GestureDetector gesture={slide}>

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {RADIUS, SPACING} from '../../../styles/metrics';
 import {createThemedStyles} from '../../../styles/theme';
+import {MAX_TEXT_SCALE} from '../../../styles/typography';
 import {usePreference, useRecords, useServices} from '../../App/servicesContext';
 import AppText from '../../Controls/AppText';
 import ErrorNotice from '../../Controls/ErrorNotice';
@@ -44,7 +45,7 @@ const LightKeys = ({selectedLightId}: LightKeysProps) => {
               <AppText
                 variant="label"
                 color={isSelected ? 'brand' : 'onHeader'}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={MAX_TEXT_SCALE.compact}
                 style={styles.name}>
                 {name}
               </AppText>

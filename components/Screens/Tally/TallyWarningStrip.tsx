@@ -4,6 +4,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {StyleSheet} from 'react-native';
+import {MAX_TEXT_SCALE} from '../../../styles/typography';
 import {useServices} from '../../App/servicesContext';
 import {useBannerStyle} from '../../App/useBannerStyle';
 import AppText from '../../Controls/AppText';
@@ -25,7 +26,10 @@ const TallyWarningStrip = () => {
   return (
     <Touchable style={bannerStyle} onPress={() => navigate('TallyOptions')}>
       <Icon icon={faTriangleExclamation} color="warning" />
-      <AppText variant="caption" maxFontSizeMultiplier={1.4} style={styles.title}>
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.compact}
+        style={styles.title}>
         {title}
       </AppText>
       <Icon icon={faChevronRight} color="warning" size={14} />

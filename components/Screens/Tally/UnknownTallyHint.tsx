@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {SIZES, SPACING} from '../../../styles/metrics';
+import {MAX_TEXT_SCALE} from '../../../styles/typography';
 import LocalNetworkNotice from '../../App/LocalNetworkNotice';
 import {useServices} from '../../App/servicesContext';
 import AppText from '../../Controls/AppText';
@@ -32,7 +33,10 @@ const UnknownTallyHint = ({hasControls}: UnknownTallyHintProps) => {
   return (
     <>
       <View style={styles.hint}>
-        <AppText color="onTallyUnknown" maxFontSizeMultiplier={1.4} style={styles.text}>
+        <AppText
+          color="onTallyUnknown"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE.compact}
+          style={styles.text}>
           {t(`tally.unknownCause.${unknownCause}`)}
         </AppText>
       </View>
