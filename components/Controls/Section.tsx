@@ -6,20 +6,25 @@ import AppText from './AppText';
 
 interface SectionProps {
   title?: string;
+  /** Shown beside the title. */
+  status?: ReactNode;
   hint?: string;
   /** `rows` divides the children by lines; `padded` spaces them; `plain` draws no panel. */
   layout?: 'rows' | 'padded' | 'plain';
   children: ReactNode;
 }
 
-const Section = ({title, hint, layout = 'rows', children}: SectionProps) => {
+const Section = ({title, status, hint, layout = 'rows', children}: SectionProps) => {
   const styles = useStyles();
   return (
     <View style={styles.section}>
       {title ? (
-        <AppText role="heading" variant="overline" color="textMuted">
-          {title}
-        </AppText>
+        <View style={styles.titleLine}>
+          <AppText role="heading" variant="overline" color="textMuted" style={styles.title}>
+            {title}
+          </AppText>
+          {status}
+        </View>
       ) : null}
       <View style={[layout !== 'plain' && styles.panel, styles[layout]]}>
         {Children.toArray(children).map((child, index) => (
@@ -40,6 +45,8 @@ const Section = ({title, hint, layout = 'rows', children}: SectionProps) => {
 
 const useStyles = createThemedStyles(colors => ({
   section: {gap: SPACING.sm},
+  titleLine: {flexDirection: 'row', gap: SPACING.sm},
+  title: {flexShrink: 1},
   panel: {borderRadius: RADIUS.panel, backgroundColor: colors.surface},
   rows: {overflow: 'hidden'},
   padded: {padding: SPACING.lg, gap: SPACING.md},

@@ -1,4 +1,3 @@
-import {faCirclePlus} from '@fortawesome/free-solid-svg-icons/faCirclePlus';
 import {faKey} from '@fortawesome/free-solid-svg-icons/faKey';
 import {faPaperPlane} from '@fortawesome/free-solid-svg-icons/faPaperPlane';
 import {useState} from 'react';
@@ -24,7 +23,7 @@ import {useAsyncAction} from '../Controls/useAsyncAction';
 import KeyNotice from '../Screens/Destinations/KeyNotice';
 import {useDestinationSummary} from '../Screens/Destinations/useDestinationText';
 import DeviceNotices from '../Screens/Devices/DeviceNotices';
-import SavedDeviceRow from '../Screens/Devices/SavedDeviceRow';
+import EncoderPicker from '../Screens/Devices/EncoderPicker';
 import SignInNotice from './ConnectPlatform/SignInNotice';
 import StoredKeyNotice from './ConnectPlatform/StoredKeyNotice';
 
@@ -35,7 +34,6 @@ interface SendPanelProps extends Pick<ScreenProps<'SendToDevice'>, 'navigation'>
 const SendPanel = ({destination, navigation}: SendPanelProps) => {
   const {t} = useTranslation();
   const {streamControl, switchers} = useServices();
-  const savedSwitchers = useRecords(records => records.switchers);
   const encoder = useActiveEncoder(device => device.switcher);
   const {runAction, cancelAction, isPending, errorCode} = useAsyncAction();
   const [hasSent, setHasSent] = useState(false);
@@ -90,21 +88,7 @@ const SendPanel = ({destination, navigation}: SendPanelProps) => {
         </Row>
       </Section>
       <KeyNotice destination={destination} />
-      <Section title={t('send.target')} hint={t('send.targetHint')}>
-        {savedSwitchers.map(switcher => (
-          <SavedDeviceRow
-            key={switcher.id}
-            switcher={switcher}
-            isSelected={switcher.id === encoder?.id}
-            onSelect={() => handleSelect(switcher.id)}
-          />
-        ))}
-        <Row
-          icon={faCirclePlus}
-          title={t('send.addDevice')}
-          onPress={() => navigation.navigate('Devices')}
-        />
-      </Section>
+      <EncoderPicker onSelect={handleSelect} />
     </Screen>
   );
 };

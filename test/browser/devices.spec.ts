@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 import {setPhoneConditions, test} from '../../dev/previewFixtures';
-import {createShowSetup, SERVER_URL, STREAM_KEY} from '../support/sampleRecords';
+import {createShowSetup, createSwitcherRow, SERVER_URL, STREAM_KEY} from '../support/sampleRecords';
 import {getButton, getShownText, openTab, pressButton} from '../support/screenActions';
 
 const EXPECTED_SETTINGS = {serverUrl: SERVER_URL, streamKey: STREAM_KEY};
@@ -126,4 +126,32 @@ test('refuses a bad address, then renames and removes a switcher', async ({
   await expect.poll(() => atem.getClientCount()).toBe(0);
   await pressButton(page, /ATEM Mini Pro/);
   await expect(page.getByRole('radio', {name: /ATEM Mini Pro.*Connected/})).toBeChecked();
+});
+
+test('asks before another target replaces a streaming encoder', async ({
+  page,
+  openApp,
+  simulation,
+}) => {
+  const {atem, webPresenter} = simulation.switchers;
+  const {preferences, records} = createShowSetup(simulation);
+  const presenter = createSwitcherRow(webPresenter, {
+    id: 'other',
+    name: 'Presenter',
+    protocol: 'webPresenter',
+  });
+  await openApp({
+    preferences,
+    records: (...args) => ({...records(...args), switchers: [createSwitcherRow(atem), presenter]}),
+  });
+  await pressButton(page, 'Send to device');
+  await expect(page.getByRole('radio', {name: /Hall.*Connected/})).toBeChecked();
+  atem.pressOnAir();
+  await pressButton(page, 'Send');
+  await expect(page.getByRole('alert')).toHaveText(/already streaming/);
+
+  await page.getByRole('radio', {name: /Presenter/}).click();
+  await pressButton(page.getByRole('dialog', {name: 'Hall is streaming'}), 'Change device');
+
+  await expect(page.getByRole('radio', {name: /Presenter.*Connected/})).toBeChecked();
 });

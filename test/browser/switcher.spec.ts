@@ -54,6 +54,9 @@ test('keeps Cut in position with 40 inputs at 320 dp, also beside a message', as
   const cutBox = await getButton(page, 'Cut').boundingBox();
   await getKey(page, 'Preview', 'Camera 40').click();
   await expect(getKey(page, 'Preview', 'Camera 40')).toBeChecked();
+  await expect(page.getByRole('heading', {name: 'Preview'}).locator('..')).toContainText(
+    'Camera 40',
+  );
 
   atem.link.setState({shouldDropDatagram: bytes => Buffer.from(bytes).includes('DCut')});
   await pressButton(page, 'Cut');

@@ -1,4 +1,4 @@
-import {createJsonResponse} from '../../dev/simulators/platforms/http';
+import {createJsonResponse} from '../../dev/simulators/http';
 import {
   NETWORK_FAULTS,
   type Interceptor,

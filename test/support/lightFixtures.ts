@@ -3,7 +3,7 @@ import {createMemoryNetwork} from '../../dev/network/memoryNetwork';
 import {startLightSimulation} from '../../dev/simulation/lightSimulation';
 import {ARBITER_LOGIN} from '../../dev/simulators/lights/tallyArbiterSimulator';
 import {callTallyLight} from '../../lib/Services/lightCall';
-import {runUntilSettled} from './platformApp';
+import {runUntilSettled} from './fakeTimers';
 
 const STEP_MS = 50;
 

@@ -6,29 +6,10 @@ import {
   listBroadcastStatuses,
 } from '../../lib/Services/stream/broadcastStatus';
 import {createFakePlatformApi} from './fakePlatformApi';
+import {runUntilSettled} from './fakeTimers';
 import {createTestApp, createTestEnvironment} from './testApp';
 
 export const DAY_MS = 24 * 60 * 60000;
-export const SUNDAY_MORNING = new Date(2030, 2, 3, 9);
-
-const TIMER_STEP_MS = 250;
-
-/** Advances the fake timers until `promise` settles. */
-export async function runUntilSettled(promise) {
-  let isSettled = false;
-  Promise.allSettled([promise]).then(() => (isSettled = true));
-  await jest.advanceTimersByTimeAsync(0);
-  while (!isSettled) {
-    await jest.advanceTimersByTimeAsync(TIMER_STEP_MS);
-  }
-  return promise;
-}
-
-export function installFakeTimers() {
-  beforeEach(() => jest.useFakeTimers({now: SUNDAY_MORNING}));
-  // Real timers are not restored: one started by a response in flight would keep Jest running.
-  afterEach(() => jest.clearAllTimers());
-}
 
 /** A running app with helpers for platform tests. It reaches devices only with `hasWifi`. */
 export async function startPlatformApp({hasWifi = false, ...options} = {}) {

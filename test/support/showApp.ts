@@ -10,14 +10,3 @@ export async function startShowApp() {
   await jest.advanceTimersByTimeAsync(100);
   return {...app, ...app.services, ...app.simulation.switchers};
 }
-
-/** Advances the fake timers and returns the error code of `promise`, or `resolved` or `pending`. */
-export async function getOutcome(promise, durationMs = 3000) {
-  let outcome = 'pending';
-  promise.then(
-    () => (outcome = 'resolved'),
-    error => (outcome = error.code ?? error),
-  );
-  await jest.advanceTimersByTimeAsync(durationMs);
-  return outcome;
-}

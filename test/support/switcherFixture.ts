@@ -2,6 +2,7 @@ import {createMdnsRegistry} from '../../dev/network/mdnsRegistry';
 import {createMemoryNetwork} from '../../dev/network/memoryNetwork';
 import {startSwitcherSimulation} from '../../dev/simulation/switcherSimulation';
 import {createSwitcherConnection} from '../../lib/Services/switcherConnection';
+import {getOutcome} from './fakeTimers';
 
 export const STREAM_SETTINGS = {
   serviceName: 'Own server',
@@ -93,14 +94,6 @@ export async function advanceUntil(predicate, timeoutMs = 20_000) {
     await jest.advanceTimersByTimeAsync(10);
   }
   return elapsedMs;
-}
-
-/** Resolves with `'resolved'` or with the code of the rejection. */
-export function getOutcome(promise) {
-  return promise.then(
-    () => 'resolved',
-    error => error.code ?? error,
-  );
 }
 
 /** Advances time until `promise` settles, which must happen within 3 s. */

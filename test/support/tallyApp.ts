@@ -1,18 +1,8 @@
 import {PHONE_ADDRESS} from '../../dev/network/memoryNetwork';
 import {DEFAULT_CALL_PORT} from '../../types/lights';
+import {advanceTime} from './fakeTimers';
 import {selectCueEvents} from './phoneFeedback';
 import {createTestApp} from './testApp';
-
-export const advanceTime = (durationMs: number) => jest.advanceTimersByTimeAsync(durationMs);
-
-export function installFakeTimers() {
-  beforeEach(() => {
-    jest.useFakeTimers();
-  });
-  afterEach(() => {
-    jest.clearAllTimers();
-  });
-}
 
 /** A connected app that shows input 2, "Close-up", which the simulator has on preview. */
 export async function startTallyApp({preferences = {}, prepareApp = _app => {}, ...options} = {}) {

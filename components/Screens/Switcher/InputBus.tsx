@@ -74,6 +74,20 @@ const KeyRows = ({bus, rows, minKeyWidth}: KeyRowsProps) => (
   </ScrollView>
 );
 
+/** Names the lit key, which can be scrolled out of view. */
+const SelectedInputName = ({bus}: InputBusProps) => {
+  const input = useActiveSwitcher(({snapshot}) =>
+    snapshot.inputs.find(({id}) => id === snapshot[BUSES[bus].selectedField]),
+  );
+  return (
+    input && (
+      <AppText variant="key" numberOfLines={1} style={styles.selectedName}>
+        {getInputName(input)}
+      </AppText>
+    )
+  );
+};
+
 /** At most two rows of cameras, which scroll sideways, so both buses stay in view with 40 inputs. */
 const InputBus = ({bus}: InputBusProps) => {
   const {t} = useTranslation();
@@ -82,7 +96,10 @@ const InputBus = ({bus}: InputBusProps) => {
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.ceil(cameras.length / 2));
   const title = t(`switcher.buses.${bus}`);
   return (
-    <Section title={title} layout="plain">
+    <Section
+      title={title}
+      status={columnCount > MIN_COLUMN_COUNT && <SelectedInputName bus={bus} />}
+      layout="plain">
       {inputs.length === 0 ? (
         <AppText variant="caption" color="textMuted">
           {t('switcher.noInputs')}
@@ -109,6 +126,7 @@ const InputBus = ({bus}: InputBusProps) => {
 
 const styles = StyleSheet.create({
   bus: {gap: SPACING.xs},
+  selectedName: {flex: 1, textAlign: 'right'},
   rows: {flexDirection: 'column', gap: SPACING.xs, width: '100%'},
   row: {flexDirection: 'row', gap: SPACING.xs},
   cameraKey: {minHeight: CAMERA_KEY_HEIGHT},

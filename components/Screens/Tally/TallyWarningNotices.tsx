@@ -19,7 +19,7 @@ const TallyWarningNotices = () => {
       warning === 'startFailed'
         ? [{label: t('common.retry'), onPress: lockedTally.retryStart}]
         : [];
-    return <Notice key={warning} tone="error" actions={actions} {...texts} />;
+    return <Notice key={warning} tone="warning" actions={actions} {...texts} />;
   });
 };
 

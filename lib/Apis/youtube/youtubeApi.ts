@@ -196,8 +196,13 @@ export function createYouTubeApi(httpClient: HttpClient, config: YouTubeConfig):
       };
       return postBroadcast(context, 'liveBroadcasts', {}, body);
     },
-    bindBroadcast: (context, id, streamId) =>
-      postBroadcast(context, 'liveBroadcasts/bind', {id, streamId}),
+    async bindBroadcast(context, id, streamId) {
+      const broadcast = await postBroadcast(context, 'liveBroadcasts/bind', {id, streamId});
+      if (broadcast.streamId !== streamId) {
+        throw new AppError('platformUnavailable', `boundStreamId of ${id} differs from streamId`);
+      }
+      return broadcast;
+    },
     transitionBroadcast: (context, id, broadcastStatus) =>
       postBroadcast(context, 'liveBroadcasts/transition', {id, broadcastStatus}),
     getViewerUrl: id => `${config.watchUrl}?${encodeParameters({v: id})}`,

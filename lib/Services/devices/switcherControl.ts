@@ -1,7 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 import type {ErrorCode} from '../../../types/errors';
 import type {ReadonlyStore} from '../../../types/store';
-import type {SwitcherCommand} from '../../../types/switcher';
+import type {SwitcherCommand, TransitionStyle} from '../../../types/switcher';
 import {getErrorCode} from '../../Helpers/appError';
 import {observeValue} from '../../Helpers/subscriptions';
 import type {ActiveDevice} from './activeDevice';
@@ -26,6 +26,8 @@ export function createSwitcherControlService(
   const store = createStore<{errorCode: ErrorCode | null}>(() => ({errorCode: null}));
   const dismissError = (): void => store.setState({errorCode: null});
   let lastStyleCommand: SwitcherCommand | null = null;
+  /** The base of a further tap until the device has answered. */
+  let pendingRate: {style: TransitionStyle; frameCount: number} | null = null;
 
   async function runCommand(command: SwitcherCommand): Promise<void> {
     dismissError();
@@ -51,13 +53,19 @@ export function createSwitcherControlService(
     dismissError,
     async adjustTransitionRate(frameDelta) {
       const {style, frameCountByStyle} = activeSwitcher.getState().snapshot.transition ?? {};
-      const currentCount = style && frameCountByStyle?.[style];
+      const currentCount =
+        style &&
+        (pendingRate?.style === style ? pendingRate.frameCount : frameCountByStyle?.[style]);
       if (style && currentCount) {
         const frameCount = Math.min(
           Math.max(currentCount + frameDelta, MIN_FRAME_COUNT),
           MAX_FRAME_COUNT,
         );
-        await runCommand({type: 'setTransitionRate', style, frameCount});
+        const rate = (pendingRate = {style, frameCount});
+        await runCommand({type: 'setTransitionRate', ...rate});
+        if (pendingRate === rate) {
+          pendingRate = null;
+        }
       }
     },
   };

@@ -19,9 +19,12 @@ export interface LockedTallyService {
   retryStart(): void;
 }
 
+export function needsLockedTally({tallyInputId, isReceivingCalls}: Preferences): boolean {
+  return tallyInputId !== null || isReceivingCalls;
+}
+
 function isLockedTallyRequested(preferences: Preferences): boolean {
-  const {isLockedTallyEnabled, tallyInputId, isReceivingCalls} = preferences;
-  return isLockedTallyEnabled && (tallyInputId !== null || isReceivingCalls);
+  return preferences.isLockedTallyEnabled && needsLockedTally(preferences);
 }
 
 export function createLockedTallyService({

@@ -2,7 +2,7 @@ import type {ReadonlyStore} from '../../../types/store';
 import {createDerivedStore} from '../../Helpers/derivedStore';
 import type {CallReceiverService} from '../lights/callReceiver';
 import type {PreferenceService} from '../preferences';
-import type {LockedTallyService} from './lockedTally';
+import {needsLockedTally, type LockedTallyService} from './lockedTally';
 import type {PermissionService} from './permissions';
 import type {TallyActivityService} from './tallyActivity';
 
@@ -10,6 +10,7 @@ import type {TallyActivityService} from './tallyActivity';
 const WARNINGS = [
   'startFailed',
   'receiverFailed',
+  'lockedTallyOff',
   'notificationsDenied',
   'activityRefused',
 ] as const;
@@ -30,12 +31,13 @@ export function createTallyWarningStore({
   tallyActivity: TallyActivityService;
 }): ReadonlyStore<TallyWarning[]> {
   function getWarnings(): TallyWarning[] {
+    const {isLockedTallyEnabled} = preferences.store.getState();
     const isActiveByWarning = {
       startFailed: lockedTally.store.getState().status === 'failed',
       receiverFailed: callReceiver.store.getState().status === 'failed',
+      lockedTallyOff: !isLockedTallyEnabled && needsLockedTally(preferences.store.getState()),
       notificationsDenied:
-        permissions.store.getState().notifications === 'denied' &&
-        preferences.store.getState().isLockedTallyEnabled,
+        permissions.store.getState().notifications === 'denied' && isLockedTallyEnabled,
       activityRefused: tallyActivity.store.getState().isRefused,
     };
     return WARNINGS.filter(warning => isActiveByWarning[warning]);

@@ -1,9 +1,6 @@
 import {buildCommand} from '../../../dev/simulators/atem/stateCommands';
-import {
-  createConnectedSwitcher,
-  getOutcome,
-  setUpSwitcherTests,
-} from '../../support/switcherFixture';
+import {getOutcome} from '../../support/fakeTimers';
+import {createConnectedSwitcher, setUpSwitcherTests} from '../../support/switcherFixture';
 
 setUpSwitcherTests();
 

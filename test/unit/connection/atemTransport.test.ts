@@ -1,11 +1,11 @@
 import {buildDatagram, buildSyn, Flag, Opcode} from '../../../dev/simulators/atem/datagrams';
 import {buildCommand} from '../../../dev/simulators/atem/stateCommands';
+import {getOutcome} from '../../support/fakeTimers';
 import {
   advanceUntil,
   createConnectedSwitcher,
   createSwitcherFixture,
   dropDatagrams,
-  getOutcome,
   setUpSwitcherTests,
   waitForOutcome,
 } from '../../support/switcherFixture';

@@ -1,8 +1,8 @@
 import {detectSwitcher} from '../../../lib/Services/detectSwitcher';
+import {getOutcome} from '../../support/fakeTimers';
 import {
   createSwitcherFixture,
   dropDatagrams,
-  getOutcome,
   setUpSwitcherTests,
 } from '../../support/switcherFixture';
 

@@ -1,10 +1,10 @@
 import {EMPTY_SNAPSHOT} from '../../../lib/Helpers/switcherSnapshot';
+import {getOutcome} from '../../support/fakeTimers';
 import {
   advanceUntil,
   createConnectedSwitcher,
   createSwitcherFixture,
   dropDatagrams,
-  getOutcome,
   setUpSwitcherTests,
 } from '../../support/switcherFixture';
 

@@ -1,5 +1,6 @@
 import {createNetworkLink, createSeededRandom} from '../../../dev/network/networkLink';
-import {createSwitcherFixture, getOutcome, setUpSwitcherTests} from '../../support/switcherFixture';
+import {getOutcome} from '../../support/fakeTimers';
+import {createSwitcherFixture, setUpSwitcherTests} from '../../support/switcherFixture';
 
 const SEED = Number(process.env.FAULT_SEED ?? 1);
 const COMMAND_COUNT = 10_000;

@@ -1,8 +1,8 @@
+import {getOutcome} from '../../support/fakeTimers';
 import {
   advanceUntil,
   createConnectedSwitcher,
   dropDatagrams,
-  getOutcome,
   setUpSwitcherTests,
   STREAM_SETTINGS,
   waitForOutcome,

@@ -1,10 +1,10 @@
 import {buildDatagram, Flag} from '../../../dev/simulators/atem/datagrams';
+import {getOutcome} from '../../support/fakeTimers';
 import {
   advanceUntil,
   createConnectedSwitcher,
   createSwitcherFixture,
   dropDatagrams,
-  getOutcome,
   setUpSwitcherTests,
   stepWallClock,
   waitForOutcome,

@@ -1,9 +1,9 @@
 import {waitForDelay} from '../../../lib/Helpers/timing';
+import {getOutcome} from '../../support/fakeTimers';
 import {
   advanceUntil,
   createConnectedSwitcher,
   createSwitcherFixture,
-  getOutcome,
   setUpSwitcherTests,
   STREAM_SETTINGS,
   waitForOutcome,

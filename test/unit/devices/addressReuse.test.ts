@@ -1,11 +1,11 @@
-import {getOutcome, startShowApp} from '../../support/showApp';
+import {installFakeTimers, runForDuration} from '../../support/fakeTimers';
+import {startShowApp} from '../../support/showApp';
 import {createTestEnvironment, startTestApp} from '../../support/testApp';
 
 const OTHER_ATEM = {uniqueId: 'f'.repeat(32), instanceName: 'Other hall'};
 const SECOND_HOST = '192.0.2.50';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.clearAllTimers());
+installFakeTimers();
 
 /** Mounts an ATEM that announces only `serviceType`, with `changes` applied to the record. */
 async function mountWithOneRecord({mdns, switchers}, options, serviceType, changes = {}) {
@@ -40,7 +40,7 @@ it.each([
 
   const {switcherControl} = await resumeApp(app);
   await jest.advanceTimersByTimeAsync(500);
-  await getOutcome(switcherControl.runCommand({type: 'cut'}));
+  await runForDuration(switcherControl.runCommand({type: 'cut'}));
 
   expect(other.getCommandCount('DCut')).toBe(0);
   expect(other.getClientCount()).toBe(0);
@@ -59,7 +59,7 @@ it.each(['_switcher_ctrl._udp', '_blackmagic._tcp'])(
 
     const chosen = await app.mountAtem({host: SECOND_HOST});
     await jest.advanceTimersByTimeAsync(500);
-    await getOutcome(switcherControl.runCommand({type: 'cut'}));
+    await runForDuration(switcherControl.runCommand({type: 'cut'}));
 
     expect([chosen, other].map(atem => atem.getCommandCount('DCut'))).toEqual([1, 0]);
     expect(activeSwitcher.getState().switcher.isConfirmed).toBe(true);
@@ -81,7 +81,7 @@ it('does not adopt a switcher of another name at the address of one known only b
   const other = await mountWithoutId({host: chosen.host, ...OTHER_ATEM});
   await mountWithoutId({host: SECOND_HOST});
   await jest.advanceTimersByTimeAsync(5000);
-  await getOutcome(services.switcherControl.runCommand({type: 'cut'}));
+  await runForDuration(services.switcherControl.runCommand({type: 'cut'}));
 
   expect(other.getCommandCount('DCut')).toBe(0);
 });

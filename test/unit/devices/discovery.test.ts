@@ -1,11 +1,11 @@
 import {listUnsavedSwitchers} from '../../../lib/Services/devices/discoveredSwitchers';
+import {installFakeTimers} from '../../support/fakeTimers';
 import {startShowApp} from '../../support/showApp';
 import {createTestEnvironment, startTestApp} from '../../support/testApp';
 
 const OTHER_ATEM = {uniqueId: 'f'.repeat(32), instanceName: 'Other hall'};
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.clearAllTimers());
+installFakeTimers();
 
 function getActiveStatus({activeSwitcher}) {
   const {switcher, snapshot} = activeSwitcher.getState();

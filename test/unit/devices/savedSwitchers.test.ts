@@ -1,12 +1,14 @@
 import {switcherFormSchema} from '../../../lib/Services/devices/savedSwitchers';
-import {getOutcome, startShowApp} from '../../support/showApp';
+import {installFakeTimers, runForDuration} from '../../support/fakeTimers';
+import {startShowApp} from '../../support/showApp';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.clearAllTimers());
+installFakeTimers();
 
 function saveSwitcher(app, fields, switcherId = undefined) {
   const values = switcherFormSchema.parse({name: '', protocol: null, ...fields});
-  return getOutcome(app.switchers.saveSwitcher(values, new AbortController().signal, switcherId));
+  return runForDuration(
+    app.switchers.saveSwitcher(values, new AbortController().signal, switcherId),
+  );
 }
 
 function getSwitchers(app) {
@@ -62,7 +64,7 @@ it.each([
   async (isStreaming, host) => {
     const app = await startShowApp();
     if (isStreaming) {
-      await getOutcome(app.streamControl.startStream());
+      await runForDuration(app.streamControl.startStream());
     }
 
     await saveSwitcher(app, {address: '192.0.2.99', protocol: 'atem'});
@@ -79,7 +81,7 @@ it.each([
   const app = await startShowApp();
   app.atem.configureDevice(deviceState);
 
-  await getOutcome(app.switcherControl.runCommand(command));
+  await runForDuration(app.switcherControl.runCommand(command));
 
   expect(app.switcherControl.store.getState()).toEqual({errorCode});
 });
@@ -87,7 +89,9 @@ it.each([
 it('reports cuts that were tapped into a lost link as not confirmed, and never runs them', async () => {
   const app = await startShowApp();
   app.atem.setPlugged(false);
-  await getOutcome(Promise.all([1, 2, 3].map(() => app.switcherControl.runCommand({type: 'cut'}))));
+  await runForDuration(
+    Promise.all([1, 2, 3].map(() => app.switcherControl.runCommand({type: 'cut'}))),
+  );
 
   app.atem.setPlugged(true);
   await jest.advanceTimersByTimeAsync(5000);
@@ -100,10 +104,10 @@ it('reports cuts that were tapped into a lost link as not confirmed, and never r
 it('keeps the transition rate within the range of the device', async () => {
   const app = await startShowApp();
 
-  await getOutcome(app.switcherControl.adjustTransitionRate(-100));
+  await runForDuration(app.switcherControl.adjustTransitionRate(-100));
   expect(app.atem.getState().frameCounts[0]).toBe(1);
 
-  await getOutcome(app.switcherControl.adjustTransitionRate(300));
+  await runForDuration(app.switcherControl.adjustTransitionRate(300));
   expect(app.atem.getState().frameCounts[0]).toBe(250);
 });
 
@@ -114,10 +118,19 @@ it('leaves no socket, stored value or command error after Delete all data during
   app.streamControl.startStream();
   await jest.advanceTimersByTimeAsync(100);
 
-  await getOutcome(app.lifecycle.deleteAllData());
+  await runForDuration(app.lifecycle.deleteAllData());
 
   expect(app.network.getOpenSocketCount()).toBe(0);
   expect(await app.adapters.storage.keychain.listSecretRefs()).toEqual([]);
   expect(await app.adapters.storage.preferences.getItem('preferences')).toBeNull();
   expect(app.switcherControl.store.getState().errorCode).toBeNull();
+});
+
+it('adds up rate taps that fall within one round trip', async () => {
+  const app = await startShowApp();
+  app.atem.link.setState({delayMs: 80});
+
+  await runForDuration(Promise.all([5, 5, -1].map(app.switcherControl.adjustTransitionRate)));
+
+  expect(app.atem.getState().frameCounts[0]).toBe(34);
 });

@@ -1,7 +1,7 @@
 import {lightFormSchema} from '../../../lib/Services/lights/lightFormSchema';
 import {DEFAULT_CALL_PORT} from '../../../types/lights';
+import {runUntilSettled} from '../../support/fakeTimers';
 import {createUnreachableResult} from '../../support/lightFixtures';
-import {runUntilSettled} from '../../support/platformApp';
 import {startTestApp} from '../../support/testApp';
 
 const RECEIVER = {host: '192.0.2.201', port: DEFAULT_CALL_PORT};

@@ -1,10 +1,10 @@
 import {callTallyLight} from '../../../lib/Services/lightCall';
+import {runUntilSettled} from '../../support/fakeTimers';
 import {
   createLightFixture,
   createUnreachableResult,
   recordLampColors,
 } from '../../support/lightFixtures';
-import {runUntilSettled} from '../../support/platformApp';
 
 const VARIANTS = [
   ['tallyCue', {socketType: 'udp'}, 'confirmed', 'amber'],

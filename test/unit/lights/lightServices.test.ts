@@ -1,5 +1,5 @@
+import {runUntilSettled} from '../../support/fakeTimers';
 import {createUnreachableResult, recordLampColors} from '../../support/lightFixtures';
-import {runUntilSettled} from '../../support/platformApp';
 import {startTestApp} from '../../support/testApp';
 
 const PROTOCOLS = ['tallyCue', 'wled', 'http', 'tallyArbiter', 'tsl'];

@@ -8,8 +8,8 @@ import {createWledSimulator} from '../../../dev/simulators/lights/wledSimulator'
 import {listAddableLights} from '../../../lib/Services/lights/lightDiscovery';
 import {lightFormSchema} from '../../../lib/Services/lights/lightFormSchema';
 import {selectLightForInput} from '../../../lib/Services/lights/lightSelection';
+import {runUntilSettled} from '../../support/fakeTimers';
 import {createUnreachableResult} from '../../support/lightFixtures';
-import {runUntilSettled} from '../../support/platformApp';
 import {readFileText} from '../../support/screenActions';
 import {startTestApp} from '../../support/testApp';
 

@@ -1,12 +1,8 @@
 import {DATABASE_FILE_NAME, PREFERENCES_FILE_NAME} from '../../../dev/phone/nodeStorage';
-import {createJsonResponse} from '../../../dev/simulators/platforms/http';
+import {createJsonResponse} from '../../../dev/simulators/http';
 import {FAULTS, ROUTES} from '../../support/fakePlatformApi';
-import {
-  installFakeTimers,
-  runUntilSettled,
-  startConnectedApp,
-  startPlatformApp,
-} from '../../support/platformApp';
+import {installFakeTimers, runUntilSettled} from '../../support/fakeTimers';
+import {startConnectedApp, startPlatformApp} from '../../support/platformApp';
 
 installFakeTimers();
 

@@ -1,10 +1,6 @@
 import {FAULTS, ROUTES} from '../../support/fakePlatformApi';
-import {
-  DAY_MS,
-  installFakeTimers,
-  runUntilSettled,
-  startConnectedApp,
-} from '../../support/platformApp';
+import {installFakeTimers, runUntilSettled} from '../../support/fakeTimers';
+import {DAY_MS, startConnectedApp} from '../../support/platformApp';
 
 installFakeTimers();
 
@@ -72,6 +68,19 @@ describe('createBroadcast', () => {
     await runUntilSettled(Promise.all([app.createBroadcast(), app.createBroadcast()]));
 
     expectOneReadyBroadcast();
+  });
+
+  it('does not count a broadcast as ready while bind reports no stream', async () => {
+    app.api.injectFault(ROUTES.bindBroadcast, async handleRequest => {
+      const response = await handleRequest();
+      return {...response, body: response.body.replace('boundStreamId', 'otherField')};
+    });
+
+    await expect(runUntilSettled(app.createBroadcast())).rejects.toMatchObject({
+      code: 'platformUnavailable',
+    });
+
+    expect(app.getRecords().broadcasts).toMatchObject([{state: 'created', remoteStreamId: null}]);
   });
 
   it('adopts the broadcast of a cancelled attempt', async () => {

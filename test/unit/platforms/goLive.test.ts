@@ -1,6 +1,7 @@
 import {createApiError} from '../../../dev/simulators/platforms/youtubeResponses';
 import {FAULTS, ROUTES} from '../../support/fakePlatformApi';
-import {DAY_MS, installFakeTimers, startStreamingApp} from '../../support/platformApp';
+import {installFakeTimers} from '../../support/fakeTimers';
+import {DAY_MS, startStreamingApp} from '../../support/platformApp';
 
 installFakeTimers();
 

@@ -1,8 +1,8 @@
 import {waitForDelay} from '../../../lib/Helpers/timing';
 import {FAULTS, ROUTES} from '../../support/fakePlatformApi';
-import {installFakeTimers, startStreamingApp} from '../../support/platformApp';
+import {installFakeTimers, runForDuration} from '../../support/fakeTimers';
+import {startStreamingApp} from '../../support/platformApp';
 import {createSwitcherRow} from '../../support/sampleRecords';
-import {getOutcome} from '../../support/showApp';
 
 installFakeTimers();
 
@@ -16,7 +16,7 @@ async function selectWebPresenter() {
   const {webPresenter} = app.simulation.switchers;
   const row = createSwitcherRow(webPresenter, {id: 'presenter', protocol: 'webPresenter'});
   await app.services.records.updateRecords(({switchers}) => ({switchers: [...switchers, row]}));
-  await getOutcome(app.services.switchers.selectEncoder(row.id), 500);
+  await runForDuration(app.services.switchers.selectEncoder(row.id), 500);
   return webPresenter;
 }
 
@@ -45,7 +45,7 @@ describe('Go Live', () => {
 
   it('does not start the broadcast when the encoder connects after 5 minutes', async () => {
     app.atem.configureDevice({canReachServer: false});
-    await getOutcome(app.services.streamControl.startStream(), 301000);
+    await runForDuration(app.services.streamControl.startStream(), 301000);
 
     app.atem.configureDevice({canReachServer: true});
     await jest.advanceTimersByTimeAsync(10000);
@@ -60,7 +60,7 @@ describe('Go Live', () => {
     app.atem.pressOff();
     await jest.advanceTimersByTimeAsync(2000);
 
-    await getOutcome(app.services.streamControl.startStream(), 5000);
+    await runForDuration(app.services.streamControl.startStream(), 5000);
 
     expect(app.atem.getState().streamState).toBe('streaming');
   });
@@ -80,7 +80,7 @@ describe('Stop', () => {
       },
       1,
     );
-    await getOutcome(app.services.streamControl.startStream(), 3000);
+    await runForDuration(app.services.streamControl.startStream(), 3000);
     expect(app.api.countRequests(ROUTES.transitionBroadcast)).toBe(1);
 
     await app.stopStream();
@@ -92,7 +92,7 @@ describe('Stop', () => {
   it('is not retried after the hardware button has resumed the show', async () => {
     await app.goLive();
     app.api.injectFault(ROUTES.listBroadcasts, FAULTS.timeout, 1);
-    await getOutcome(app.services.streamControl.stopStream(), 3000);
+    await runForDuration(app.services.streamControl.stopStream(), 3000);
 
     app.atem.pressOnAir();
     await jest.advanceTimersByTimeAsync(20000);
@@ -103,7 +103,7 @@ describe('Stop', () => {
   it('is not retried after a suspension of 3 minutes', async () => {
     await app.goLive();
     app.api.injectFault(ROUTES.listBroadcasts, FAULTS.timeout, 1);
-    await getOutcome(app.services.streamControl.stopStream(), 3000);
+    await runForDuration(app.services.streamControl.stopStream(), 3000);
 
     // Synchronous, so that the overdue timers fire in one batch.
     jest.advanceTimersByTime(180000);

@@ -1,6 +1,6 @@
 import {FAULTS, ROUTES} from '../../support/fakePlatformApi';
-import {DAY_MS, installFakeTimers, startStreamingApp} from '../../support/platformApp';
-import {getOutcome} from '../../support/showApp';
+import {installFakeTimers, runForDuration} from '../../support/fakeTimers';
+import {DAY_MS, startStreamingApp} from '../../support/platformApp';
 
 installFakeTimers();
 
@@ -44,7 +44,7 @@ it('refuses a streaming device within 3 s although the platform does not answer'
     new AbortController().signal,
   );
 
-  expect(await getOutcome(sending, 3000)).toBe('alreadyStreaming');
+  expect(await runForDuration(sending, 3000)).toBe('alreadyStreaming');
 });
 
 it('names the cause when the key can be neither fetched nor read', async () => {

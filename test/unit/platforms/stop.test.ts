@@ -3,7 +3,8 @@ import {
   serializeBroadcast,
 } from '../../../dev/simulators/platforms/youtubeResponses';
 import {delayResponse, FAULTS, ROUTES} from '../../support/fakePlatformApi';
-import {installFakeTimers, runUntilSettled, startStreamingApp} from '../../support/platformApp';
+import {installFakeTimers, runUntilSettled} from '../../support/fakeTimers';
+import {startStreamingApp} from '../../support/platformApp';
 
 installFakeTimers();
 

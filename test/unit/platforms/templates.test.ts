@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import {AppError} from '../../../lib/Helpers/appError';
 import {parseTitle} from '../../../lib/Helpers/broadcastTitle';
-import {installFakeTimers, startPlatformApp, SUNDAY_MORNING} from '../../support/platformApp';
+import {installFakeTimers, SUNDAY_MORNING} from '../../support/fakeTimers';
+import {startPlatformApp} from '../../support/platformApp';
 
 installFakeTimers();
 

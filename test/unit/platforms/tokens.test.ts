@@ -1,6 +1,7 @@
-import {createJsonResponse, createPageResponse} from '../../../dev/simulators/platforms/http';
+import {createJsonResponse, createPageResponse} from '../../../dev/simulators/http';
 import {delayResponse, FAULTS, ROUTES} from '../../support/fakePlatformApi';
-import {installFakeTimers, runUntilSettled, startConnectedApp} from '../../support/platformApp';
+import {installFakeTimers, runUntilSettled} from '../../support/fakeTimers';
+import {startConnectedApp} from '../../support/platformApp';
 
 installFakeTimers();
 

@@ -2,11 +2,11 @@ import {DATABASE_FILE_NAME} from '../../../dev/phone/nodeStorage';
 import {getDropIndex} from '../../../lib/Helpers/dropIndex';
 import {sortDestinations} from '../../../lib/Services/stream/destinations';
 import {createDestinationSchema} from '../../../lib/Services/stream/destinationSchema';
+import {installFakeTimers, runForDuration} from '../../support/fakeTimers';
 import {SERVER_URL, STREAM_KEY} from '../../support/sampleRecords';
-import {getOutcome, startShowApp} from '../../support/showApp';
+import {startShowApp} from '../../support/showApp';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.clearAllTimers());
+installFakeTimers();
 
 const STORED = {serverUrl: SERVER_URL, keyRef: 'reference'};
 const PER_SESSION = {kind: 'perSession', captureUrl: 'https://live.example.test/'};
@@ -62,7 +62,7 @@ it.each([' ', '\u00a0', '\u200b'])(
     });
     await app.destinations.saveDestination(data, 'destination');
 
-    await getOutcome(app.streamControl.startStream());
+    await runForDuration(app.streamControl.startStream());
 
     expect(app.getEncoderOutputs()).toEqual([{serverUrl: SERVER_URL, streamKey: STREAM_KEY}]);
   },

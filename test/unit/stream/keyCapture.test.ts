@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {parsePageMessage} from '../../../lib/Services/capture/pageMessage';
+import {installFakeTimers} from '../../support/fakeTimers';
 import {SERVER_URL, STREAM_KEY} from '../../support/sampleRecords';
 import {startTestApp} from '../../support/testApp';
 
@@ -7,8 +8,7 @@ const PAGE_URL = 'https://live.example.test/producer';
 const VALUES = {serverUrl: SERVER_URL, streamKey: STREAM_KEY};
 const MESSAGE = JSON.stringify(VALUES);
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.clearAllTimers());
+installFakeTimers();
 
 async function startCapture() {
   const {services, adapters} = await startTestApp();

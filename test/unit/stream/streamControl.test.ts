@@ -1,10 +1,11 @@
+import {runForDuration} from '../../support/fakeTimers';
 import {
   createDestinationRow,
   createSwitcherRow,
   SERVER_URL,
   STREAM_KEY,
 } from '../../support/sampleRecords';
-import {getOutcome, startShowApp} from '../../support/showApp';
+import {startShowApp} from '../../support/showApp';
 import {startTestApp} from '../../support/testApp';
 
 const EXPECTED_OUTPUT = {serverUrl: SERVER_URL, streamKey: STREAM_KEY};
@@ -18,7 +19,7 @@ beforeEach(async () => {
 afterEach(() => jest.clearAllTimers());
 
 function sendDestination() {
-  return getOutcome(
+  return runForDuration(
     app.streamControl.sendDestination(
       app.destinations.getActiveDestination(),
       new AbortController().signal,
@@ -102,12 +103,12 @@ describe('Go Live', () => {
 
   it('warns after 20 s of connecting, and Stop still works', async () => {
     app.atem.configureDevice({canReachServer: false});
-    await getOutcome(app.streamControl.startStream(), 19000);
+    await runForDuration(app.streamControl.startStream(), 19000);
     expect(app.encoderMonitor.getState().hasConnectingTimedOut).toBe(false);
     await jest.advanceTimersByTimeAsync(1100);
     expect(app.encoderMonitor.getState().hasConnectingTimedOut).toBe(true);
 
-    await getOutcome(app.streamControl.stopStream());
+    await runForDuration(app.streamControl.stopStream());
 
     expect(app.atem.getState().streamState).toBe('idle');
     expect(app.encoderMonitor.getState().hasConnectingTimedOut).toBe(false);
@@ -116,9 +117,9 @@ describe('Go Live', () => {
 
   it('does not start after Stop has cancelled it', async () => {
     app.atem.link.setState({delayMs: 100});
-    await getOutcome(app.streamControl.startStream(), 50);
+    await runForDuration(app.streamControl.startStream(), 50);
 
-    await getOutcome(app.streamControl.stopStream());
+    await runForDuration(app.streamControl.stopStream());
 
     expect(app.atem.getState()).toMatchObject({streamKey: STREAM_KEY, streamState: 'idle'});
   });
@@ -143,7 +144,7 @@ describe('Go Live', () => {
     await sendDestination();
     app.atem.pressOnAir();
     await jest.advanceTimersByTimeAsync(2000);
-    await getOutcome(app.streamControl.stopStream());
+    await runForDuration(app.streamControl.stopStream());
 
     expect(await startStream()).toMatchObject({type: 'reuseKey'});
     expect(app.getEncoderOutputs()).toEqual([]);
@@ -159,10 +160,10 @@ describe('Go Live', () => {
         createSwitcherRow(app.webPresenter, {id: 'presenter', protocol: 'webPresenter'}),
       ],
     }));
-    await getOutcome(app.switchers.selectEncoder('presenter'));
+    await runForDuration(app.switchers.selectEncoder('presenter'));
 
     await startStream();
-    await getOutcome(app.switcherControl.runCommand({type: 'cut'}));
+    await runForDuration(app.switcherControl.runCommand({type: 'cut'}));
 
     expect(app.webPresenter.getState()).toMatchObject({...EXPECTED_OUTPUT, status: 'Streaming'});
     expect(app.atem.getState()).toMatchObject({

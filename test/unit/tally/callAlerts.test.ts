@@ -1,5 +1,6 @@
+import {advanceTime, installFakeTimers} from '../../support/fakeTimers';
 import {createCueEvents, selectHapticNames} from '../../support/phoneFeedback';
-import {advanceTime, installFakeTimers, startTallyApp} from '../../support/tallyApp';
+import {startTallyApp} from '../../support/tallyApp';
 
 installFakeTimers();
 

@@ -1,5 +1,6 @@
+import {advanceTime, installFakeTimers} from '../../support/fakeTimers';
 import {createCueEvents} from '../../support/phoneFeedback';
-import {advanceTime, installFakeTimers, startTallyApp} from '../../support/tallyApp';
+import {startTallyApp} from '../../support/tallyApp';
 
 installFakeTimers();
 
@@ -65,7 +66,7 @@ describe.each(['ios', 'android'])('on %s', system => {
   });
 
   it('stops silently from the notification, and stays off after unlocking', async () => {
-    const {atem, phone, setConditions, getCueEvents} = await startLockedApp({system});
+    const {services, atem, phone, setConditions, getCueEvents} = await startLockedApp({system});
     const expected = {isBackgroundTaskRunning: false, notifications: [], liveActivity: null};
 
     phone.pressNotificationAction('stopLockedTally');
@@ -77,6 +78,7 @@ describe.each(['ios', 'android'])('on %s', system => {
 
     expect(phone.store.getState()).toMatchObject(expected);
     expect(getCueEvents()).toEqual([]);
+    expect(services.tallyWarnings.getState()).toEqual(['lockedTallyOff']);
   });
 
   it('removes the notification and its watchdog on unlocking', async () => {

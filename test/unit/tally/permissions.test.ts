@@ -1,4 +1,5 @@
-import {advanceTime, installFakeTimers, startTallyApp} from '../../support/tallyApp';
+import {advanceTime, installFakeTimers} from '../../support/fakeTimers';
+import {startTallyApp} from '../../support/tallyApp';
 import {createTestApp} from '../../support/testApp';
 
 installFakeTimers();
@@ -70,5 +71,5 @@ it('warns of denied notifications only while locked tally is enabled', async () 
   expect(services.tallyWarnings.getState()).toEqual(['notificationsDenied']);
   await services.preferences.updatePreferences({isLockedTallyEnabled: false});
 
-  expect(services.tallyWarnings.getState()).toEqual([]);
+  expect(services.tallyWarnings.getState()).toEqual(['lockedTallyOff']);
 });

@@ -1,8 +1,9 @@
 import {getTallyInputName} from '../../../lib/Services/tally/tallyTexts';
 import {PULSES_BY_CUE} from '../../../lib/Services/tally/vibrationPatterns';
 import {CUE_NAMES} from '../../../types/adapters/feedback';
+import {advanceTime, installFakeTimers} from '../../support/fakeTimers';
 import {createCueEvents} from '../../support/phoneFeedback';
-import {advanceTime, installFakeTimers, startTallyApp} from '../../support/tallyApp';
+import {startTallyApp} from '../../support/tallyApp';
 
 installFakeTimers();
 
