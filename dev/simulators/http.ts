@@ -21,7 +21,7 @@ const PAGE_STYLE = `
   button { min-height: 48px; border: 1px solid; border-radius: 6px; background: none; font: inherit; }
   button[value=allow] { border: 0; background: #1d3f9e; color: #fff; }`;
 
-export function escapeHtml(text: string): string {
+function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, character => `&#${character.charCodeAt(0)};`);
 }
 

@@ -1,7 +1,8 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
 import App from '../../App';
-import {advanceTime, installFakeTimers, startTallyApp} from '../support/tallyApp';
+import {advanceTime, installFakeTimers} from '../support/fakeTimers';
+import {startTallyApp} from '../support/tallyApp';
 
 jest.mock(
   'react-native-safe-area-context',

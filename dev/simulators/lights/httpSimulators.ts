@@ -1,4 +1,4 @@
-import {createJsonResponse} from '../platforms/http';
+import {createJsonResponse} from '../http';
 import {createBlinker, type LightSimulator} from './lightSimulator';
 
 const LEGACY_BLINK_DURATION_MS = 20000;

@@ -1,4 +1,4 @@
-import {createJsonResponse} from '../platforms/http';
+import {createJsonResponse} from '../http';
 import {type LampColor, type LightSimulator} from './lightSimulator';
 
 const DRGB = 2;

@@ -6,7 +6,7 @@ import {
   createPageResponse,
   type RouteHandler,
   type Routes,
-} from './http';
+} from '../http';
 import type {TokenIssuer} from './tokenIssuer';
 
 export const GOOGLE_CLIENT_ID = 'stand-in-youtube-client';

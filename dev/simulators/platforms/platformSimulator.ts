@@ -3,7 +3,7 @@ import type {Ingest} from '../../../types/platforms';
 import type {HttpResponse} from '../../../types/transport';
 import type {SimulatorHandlers} from '../../network/simulatorHost';
 import {createGoogleOAuthRoutes, GOOGLE_CLIENT_ID} from './googleOAuth';
-import {createPageResponse, type Routes} from './http';
+import {createPageResponse, type Routes} from '../http';
 import {createTokenIssuer, type TokenIssuer} from './tokenIssuer';
 import {
   createTwitchSimulator,

@@ -6,7 +6,7 @@ import {
   createPageResponse,
   type RouteHandler,
   type Routes,
-} from './http';
+} from '../http';
 import {createTokenIssuer, type TokenIssuer} from './tokenIssuer';
 
 export const TWITCH_CLIENT_ID = 'stand-in-twitch-client';

@@ -1,5 +1,5 @@
 import type {HttpResponse} from '../../../types/transport';
-import {createJsonResponse} from './http';
+import {createJsonResponse} from '../http';
 import {YOUTUBE_INGEST_URL, type SimulatedBroadcast, type SimulatedStream} from './youtubeChannel';
 
 export const CHANNEL_ID = 'UCsample00000000000000000';

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {parseJson} from '../../../lib/Helpers/json';
 import {findRow} from '../../../lib/Helpers/rows';
 import type {HttpResponse} from '../../../types/transport';
-import {createJsonResponse, createPageResponse, type RouteHandler, type Routes} from './http';
+import {createJsonResponse, createPageResponse, type RouteHandler, type Routes} from '../http';
 import type {TokenIssuer} from './tokenIssuer';
 import type {SimulatedBroadcast, YouTubeChannel} from './youtubeChannel';
 import {
