@@ -1,4 +1,4 @@
-import type {HttpResponse} from '../../../types/transport';
+import type {HttpResponse} from '../../types/transport';
 
 export interface RouteRequest {
   query: URLSearchParams;

@@ -4,7 +4,8 @@ const TIMER_STEP_MS = 250;
 
 export function installFakeTimers() {
   beforeEach(() => jest.useFakeTimers({now: SUNDAY_MORNING}));
-  afterEach(() => jest.useRealTimers());
+  // The timers stay fake, because a real one set by the app's last promises would keep Jest running.
+  afterEach(() => jest.clearAllTimers());
 }
 
 export const advanceTime = (durationMs: number) => jest.advanceTimersByTimeAsync(durationMs);
