@@ -1,4 +1,4 @@
-export const SPACING = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 40};
+export const SPACING = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24};
 
 export const RADIUS = {control: 6, panel: 8, round: 999};
 
