@@ -103,3 +103,27 @@ test('acceptance 12: the tabs are German, dark and accessible while offline', as
     await checkScreen(page, tabName);
   }
 });
+
+test('keeps the labels of a running Auto readable while the key is pressed', async ({
+  page,
+  openApp,
+  simulation,
+}) => {
+  const {switcher, tabs} = TRANSLATIONS.de;
+  await openApp(createTourSetup(simulation, 2, {language: 'de', theme: 'dark'}));
+  await openTab(page, tabs.switcher);
+  const autoKey = page.getByRole('button', {name: switcher.keys.auto});
+  await expect(autoKey).toBeEnabled();
+  simulation.switchers.atem.configureDevice({
+    runningTransition: {styleIndex: 0, frameCount: 250, remainingFrameCount: 250},
+  });
+  await expect(getShownText(page, switcher.transitionRunning)).toBeVisible();
+  const takeScreenshot = () => autoKey.screenshot({animations: 'disabled'});
+  const releasedImage = await takeScreenshot();
+
+  await autoKey.hover();
+  await page.mouse.down();
+
+  await expect.poll(async () => releasedImage.equals(await takeScreenshot())).toBe(false);
+  await checkScreen(page, 'pressed Auto');
+});

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {Touchable} from 'react-native-gesture-handler';
 import {useStore} from 'zustand';
 import {OPACITY, RADIUS, SIZES, SPACING} from '../../../styles/metrics';
-import {createThemedStyles} from '../../../styles/theme';
+import {createThemedStyles, useColors} from '../../../styles/theme';
 import {useActiveSwitcher, useServices} from '../../App/servicesContext';
 import AppText from '../../Controls/AppText';
 import ErrorNotice from '../../Controls/ErrorNotice';
@@ -16,6 +16,7 @@ import {useIsSwitcherConnected} from './useIsSwitcherConnected';
 const TransitionKeys = () => {
   const {t} = useTranslation();
   const styles = useStyles();
+  const colors = useColors();
   const {store, runCommand, dismissError} = useServices().switcherControl;
   const errorCode = useStore(store, state => state.errorCode);
   const isConnected = useIsSwitcherConnected();
@@ -40,7 +41,8 @@ const TransitionKeys = () => {
               accessibilityState={{disabled: !isConnected, busy: isLit}}
               aria-disabled={!isConnected}
               disabled={!isConnected}
-              activeOpacity={OPACITY.pressed}
+              underlayColor={colors.primaryPressed}
+              activeUnderlayOpacity={1}
               defaultOpacity={isConnected ? 1 : OPACITY.disabled}
               style={[styles.key, isLit && styles.litKey]}
               onPress={() => runCommand({type})}>
