@@ -11,6 +11,8 @@ export interface Switcher extends Endpoint {
   host: string;
   /** The product name that the device reported last. */
   model: string | null;
+  /** The id that the device reported in its last session. */
+  hardwareId: string | null;
   /** Stable id from the device's mDNS announcement. */
   uniqueId: string | null;
   /** False for a device that connected automatically. It receives no key until this is true. */

@@ -32,6 +32,7 @@ export function createTourSetup(
           name: 'Hall',
           protocol: 'atem',
           model: null,
+          hardwareId: null,
           host: atem.host,
           port: atem.port,
           uniqueId: null,

@@ -1,4 +1,9 @@
-import type {StreamSettings, SwitcherCommand, SwitcherSnapshot} from '../../types/switcher';
+import type {
+  ConnectionFault,
+  StreamSettings,
+  SwitcherCommand,
+  SwitcherSnapshot,
+} from '../../types/switcher';
 import type {Endpoint, SwitcherTransport} from '../../types/transport';
 
 /** A command that is unacknowledged for this long ends its session and is not transmitted again. */
@@ -7,7 +12,7 @@ export const COMMAND_TIMEOUT_MS = 2000;
 export type DeviceStatus = Omit<SwitcherSnapshot, 'connectionState' | 'connectionFault'>;
 
 export interface SessionEnd {
-  reason: 'unanswered' | 'noFreeSlot' | 'failed';
+  reason: 'unanswered' | 'failed' | ConnectionFault;
   /** Time since the last hello, which counts towards the backoff. */
   idleMs?: number;
 }

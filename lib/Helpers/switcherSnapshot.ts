@@ -7,6 +7,7 @@ export const EMPTY_SNAPSHOT: SwitcherSnapshot = {
   connectionState: 'searching',
   connectionFault: null,
   productName: null,
+  hardwareId: null,
   inputs: [],
   programInputId: null,
   previewInputId: null,

@@ -1,5 +1,5 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import type {ConnectionState, SwitcherSnapshot} from '../../types/switcher';
+import type {ConnectionState, DeviceIdentity, SwitcherSnapshot} from '../../types/switcher';
 import type {
   DeviceStatus,
   SessionEnd,
@@ -46,6 +46,7 @@ export interface SessionSupervisor {
  */
 export function startSessionSupervisor(
   openSession: (options: Omit<SessionOptions, 'target' | 'transport'>) => SwitcherSession,
+  isExpectedDevice: (identity: DeviceIdentity) => boolean,
 ): SessionSupervisor {
   const store = createStore(() => EMPTY_SNAPSHOT);
   const getTimeMs = createMonotonicClock();
@@ -100,7 +101,7 @@ export function startSessionSupervisor(
   function scheduleRetry({reason, idleMs = 0}: SessionEnd): void {
     const wasSuspended = attempt?.isProbing || hasTimerGap();
     closeAttempt();
-    connectionFault = reason === 'noFreeSlot' ? reason : null;
+    connectionFault = reason === 'unanswered' || reason === 'failed' ? null : reason;
     if (offlineState !== 'lost') {
       offlineState = reason === 'unanswered' ? 'searching' : 'connecting';
     }
@@ -125,7 +126,7 @@ export function startSessionSupervisor(
     if (!current.hasAnswered) {
       current.hasAnswered = true;
       current.deadlineTimer = startFailureTimer(INITIAL_STATE_TIMEOUT_MS);
-      connectionFault = null;
+      connectionFault = connectionFault === 'noFreeSlot' ? null : connectionFault;
       stopSearching();
       publishSnapshot();
     }
@@ -133,6 +134,11 @@ export function startSessionSupervisor(
 
   function handleStatus(current: Attempt, status: DeviceStatus): void {
     if (!current.status) {
+      if (!isExpectedDevice(status)) {
+        // Another device's packets must not make `reconnectStaleSession` wait for the backoff.
+        lastProgressAtMs = -Infinity;
+        return scheduleRetry({reason: 'otherDevice'});
+      }
       clearTimeout(current.deadlineTimer);
       offlineState = 'lost';
       retryIndex = 0;

@@ -1,4 +1,9 @@
-import type {StreamSettings, SwitcherConnection, SwitcherProtocol} from '../../types/switcher';
+import type {
+  DeviceIdentity,
+  StreamSettings,
+  SwitcherConnection,
+  SwitcherProtocol,
+} from '../../types/switcher';
 import type {SwitcherTransport} from '../../types/transport';
 import {openAtemSession} from '../Apis/atem/atemSession';
 import type {OpenSession, SwitcherSession} from '../Apis/switcherSession';
@@ -21,11 +26,15 @@ export function createSwitcherConnection(options: {
   host: string;
   port: number;
   transport: SwitcherTransport;
+  /** A device that fails this test is disconnected before its state is published. */
+  isExpectedDevice?(identity: DeviceIdentity): boolean;
 }): SwitcherConnection {
-  const {protocol, host, port, transport} = options;
+  const {protocol, host, port, transport, isExpectedDevice = () => true} = options;
   const {store, getConnectedSession, reconnectStaleSession, stopSupervisor} =
-    startSessionSupervisor(sessionOptions =>
-      OPEN_SESSION_BY_PROTOCOL[protocol]({...sessionOptions, target: {host, port}, transport}),
+    startSessionSupervisor(
+      sessionOptions =>
+        OPEN_SESSION_BY_PROTOCOL[protocol]({...sessionOptions, target: {host, port}, transport}),
+      isExpectedDevice,
     );
 
   function requireSession(): SwitcherSession {

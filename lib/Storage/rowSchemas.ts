@@ -17,6 +17,7 @@ export const ROW_SCHEMAS: {[Name in TableName]: z.ZodType<StoredRecords[Name][nu
     ...device,
     protocol: z.enum(['atem', 'webPresenter']),
     model: nullableText,
+    hardwareId: nullableText,
     isConfirmed: flag,
     lastSeen: nullableText,
   }),

@@ -5,6 +5,7 @@ export const SCHEMA_VERSION_1 = [
     name TEXT NOT NULL,
     protocol TEXT NOT NULL,
     model TEXT,
+    hardwareId TEXT,
     host TEXT NOT NULL,
     port INTEGER NOT NULL,
     uniqueId TEXT,

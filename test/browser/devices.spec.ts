@@ -155,3 +155,25 @@ test('asks before another target replaces a streaming encoder', async ({
 
   await expect(page.getByRole('radio', {name: /Presenter.*Connected/})).toBeChecked();
 });
+
+test('uses a replacement device at the saved address only after the user agrees', async ({
+  page,
+  openApp,
+  simulation,
+}) => {
+  const {webPresenter} = simulation.switchers;
+  const {preferences, records} = createShowSetup(simulation);
+  const switchers = [
+    createSwitcherRow(webPresenter, {protocol: 'webPresenter', hardwareId: 'F'.repeat(32)}),
+  ];
+  await openApp({preferences, records: (...args) => ({...records(...args), switchers})});
+  await expect(getShownText(page, 'Another device answers at 127.0.0.1')).toBeVisible();
+
+  await pressButton(page, 'Use this device');
+  await expect(getShownText(page, 'Connected')).toBeVisible();
+  await pressButton(page, 'Send to device');
+  await pressButton(page, 'Send');
+
+  await expect(getShownText(page, 'Sent and confirmed')).toBeVisible();
+  expect(webPresenter.getState()).toMatchObject(EXPECTED_SETTINGS);
+});

@@ -93,6 +93,6 @@ export async function startStreamingApp(platform, options = {}) {
   const app = await startConnectedApp(platform, {...options, hasWifi: true});
   const {activeEncoder, switchers} = app.services;
   await runUntilSettled(waitForState(activeEncoder, ({snapshot}) => snapshot.stream !== null));
-  await switchers.confirmSwitcher(activeEncoder.getState().switcher.id);
+  await switchers.selectSwitcher(activeEncoder.getState().switcher.id);
   return app;
 }

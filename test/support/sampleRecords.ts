@@ -9,6 +9,7 @@ export function createSwitcherRow({host, port}, changes = {}) {
     name: 'Hall',
     protocol: 'atem' as const,
     model: null,
+    hardwareId: null,
     host,
     port,
     uniqueId: null,

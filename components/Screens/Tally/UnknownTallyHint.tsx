@@ -2,12 +2,15 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
+import type {UnknownTallyCause} from '../../../lib/Services/tally/tallyStatus';
 import {SIZES, SPACING} from '../../../styles/metrics';
 import {MAX_TEXT_SCALE} from '../../../styles/typography';
 import LocalNetworkNotice from '../../App/LocalNetworkNotice';
 import {useServices} from '../../App/servicesContext';
 import AppText from '../../Controls/AppText';
 import Button from '../../Controls/Button';
+
+const DEVICE_CHOICE_CAUSES: UnknownTallyCause[] = ['noSwitcher', 'encoderOnly', 'otherDevice'];
 
 interface UnknownTallyHintProps {
   hasControls: boolean;
@@ -40,7 +43,7 @@ const UnknownTallyHint = ({hasControls}: UnknownTallyHintProps) => {
           {t(`tally.unknownCause.${unknownCause}`)}
         </AppText>
       </View>
-      {hasControls && (unknownCause === 'noSwitcher' || unknownCause === 'encoderOnly') && (
+      {hasControls && DEVICE_CHOICE_CAUSES.includes(unknownCause) && (
         <Button
           label={t('devices.choose')}
           variant="secondary"

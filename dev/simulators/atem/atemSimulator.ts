@@ -20,7 +20,7 @@ import {
 
 const DEFAULT_UNIQUE_ID = '7c2e0d15a3f04b6c9d81e5f2a0b4c6d8';
 /** Clients read these only from the initial state. */
-const MODEL_FIELDS = ['productName', 'cameraCount', 'keyerCount', 'hasEncoder'];
+const MODEL_FIELDS = ['productName', 'hardwareId', 'cameraCount', 'keyerCount', 'hasEncoder'];
 
 export interface AtemSimulatorOptions extends Partial<MountOptions> {
   /** The mDNS id. The default is the same for every mount, which simulates a moved switcher. */
@@ -52,7 +52,11 @@ export async function mountAtemSimulator(
   options: AtemSimulatorOptions = {},
 ): Promise<AtemSimulator> {
   const {uniqueId = DEFAULT_UNIQUE_ID, preferredPort = 9910} = options;
-  const store = createStore<AtemDeviceState>(() => ({...DEFAULT_STATE, ...options.state}));
+  const store = createStore<AtemDeviceState>(() => ({
+    ...DEFAULT_STATE,
+    hardwareId: uniqueId,
+    ...options.state,
+  }));
   const buttons = createButtons(store);
   const {handleDatagram, ...server} = createAtemServer(store, buttons);
   const mount = await simulatorHost.mountSimulator({handleDatagram}, {...options, preferredPort});

@@ -1,6 +1,8 @@
 export interface AtemDeviceState {
   isPowered: boolean;
   productName: string;
+  /** `null`: firmware before 9, which does not report it. */
+  hardwareId: string | null;
   cameraCount: number;
   keyerCount: number;
   /** False also removes the recorder. */
@@ -70,6 +72,7 @@ export const DEFAULT_STATE: AtemDeviceState = {
   ...BOOT_STATE,
   isPowered: true,
   productName: 'ATEM Mini Pro',
+  hardwareId: null,
   cameraCount: 4,
   keyerCount: 1,
   hasEncoder: true,

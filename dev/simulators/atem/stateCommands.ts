@@ -157,6 +157,7 @@ export function buildInitialState(state: State): Buffer[] {
     buildCommand('_pin', 44, toText(state.productName, 40), MODEL_ID_MINI_PRO),
     buildCommand('_top', 28, topology, new Array<number>(18).fill(0)),
     buildCommand('_MeC', 4, 0, state.keyerCount),
+    ...(state.hardwareId ? [buildCommand('WhoI', 176, toText(state.hardwareId, 32))] : []),
     buildCommand('VidM', 4, VIDEO_MODE_1080P25),
     ...buildStateChanges(state),
     ...new Array<Buffer>(FILLER_COMMAND_COUNT).fill(buildCommand('Fill', 24)),

@@ -16,6 +16,7 @@ export type Firmware = 'current' | 'legacy';
 export interface PresenterDeviceState {
   isPowered: boolean;
   isPlugged: boolean;
+  hardwareId: string;
   firmware: Firmware;
   platformName: string;
   serverName: string;
@@ -63,6 +64,7 @@ export function createFactoryState(firmware: Firmware): PresenterDeviceState {
   return {
     isPowered: true,
     isPlugged: true,
+    hardwareId: '3F9A61C0D27B4E58A1C4B7E09D2F6A35',
     firmware,
     platformName: listDefaultPlatforms(firmware)[0].name,
     serverName: 'Primary',

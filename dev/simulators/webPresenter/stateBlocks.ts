@@ -45,7 +45,7 @@ export function getFieldsByHeader(state: PresenterDeviceState): Record<string, F
     IDENTITY: {
       Model: 'Blackmagic Web Presenter HD',
       Label: 'Web Presenter HD',
-      'Unique ID': '3F9A61C0D27B4E58A1C4B7E09D2F6A35',
+      'Unique ID': state.hardwareId,
     },
     VERSION: {'Product ID': 'BE73', 'Software Release': isCurrent ? '3.5' : '3.1'},
     'STREAM SETTINGS': getSettingsFields(state),

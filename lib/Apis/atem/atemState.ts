@@ -16,6 +16,7 @@ export interface AtemState {
   /** `major << 16 | minor`. */
   protocolVersion: number;
   productName: string | null;
+  hardwareId: string | null;
   dveCount: number | null;
   keyerCount: number;
   inputs: SwitcherInput[];
@@ -53,6 +54,7 @@ export function createAtemState(): AtemState {
     isComplete: false,
     protocolVersion: 0,
     productName: null,
+    hardwareId: null,
     dveCount: null,
     keyerCount: 0,
     inputs: [],
@@ -125,6 +127,7 @@ export function buildDeviceStatus(state: AtemState, previous: DeviceStatus): Dev
   };
   return reuseIfEqual(previous, {
     productName: state.productName,
+    hardwareId: state.hardwareId,
     inputs: state.inputs,
     programInputId: state.programInputId,
     previewInputId: state.previewInputId,

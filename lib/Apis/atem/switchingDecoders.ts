@@ -65,6 +65,7 @@ function createRateDecoder(style: TransitionStyle): CommandDecoder {
 
 export const SWITCHING_DECODERS: Record<string, CommandDecoder> = {
   _ver: {minSize: 4, decodeBody: body => ({protocolVersion: body.getUint32(0)})},
+  WhoI: {minSize: 32, decodeBody: body => ({hardwareId: readString(body, 0, 32) || null})},
   _pin: {minSize: 40, decodeBody: body => ({productName: readString(body, 0, 40) || null})},
   _top: {
     minSize: 10,

@@ -4,7 +4,7 @@ import {parseFields, parseList, type Block} from './blockCodec';
 import {getXmlPlatformName, readXmlServerUrl, XML_BLOCK_HEADER, XML_SERVER_NAME} from './streamXml';
 
 const KEYS_BY_HEADER = [
-  ['IDENTITY', ['Model']],
+  ['IDENTITY', ['Model', 'Unique ID']],
   ['STREAM XML', ['Files']],
   ['STREAM STATE', ['Status', 'Duration', 'Bitrate', 'Cache Used']],
   [

@@ -51,7 +51,12 @@ export function openWebPresenterSession(options: SessionOptions): SwitcherSessio
     }
     const stream = reuseIfEqual(status?.stream ?? null, buildStreamStatus(state, settingsRevision));
     if (state.isComplete && stream !== status?.stream) {
-      status = {...EMPTY_SNAPSHOT, productName: state.fields.Model || null, stream};
+      status = {
+        ...EMPTY_SNAPSHOT,
+        productName: state.fields.Model || null,
+        hardwareId: state.fields['Unique ID'] || null,
+        stream,
+      };
       options.onStatus(status);
     }
   }

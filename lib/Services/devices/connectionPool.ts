@@ -8,12 +8,14 @@ import {findRow, removeRow, upsertRow} from '../../Helpers/rows';
 import {combineUnsubscribes, observeValue} from '../../Helpers/subscriptions';
 import type {CoreServices} from '../coreServices';
 import {createSwitcherConnection} from '../switcherConnection';
+import {isSavedDevice} from './deviceIdentity';
 import {getDevicesByRole} from './deviceRoles';
 import {isAddressTaken, listDiscoveredSwitchers} from './discoveredSwitchers';
 
 export interface PoolEntry extends Pick<Switcher, 'id' | 'protocol' | 'host' | 'port'> {
   connection: SwitcherConnection;
   connectionState: ConnectionState;
+  stateChangedAtMs: number;
 }
 
 export type ConnectionPool = ReadonlyStore<{entries: PoolEntry[]}>;
@@ -35,13 +37,23 @@ export function createConnectionPool(
   }
 
   function openEntry({id, protocol, host, port}: Switcher): void {
-    const connection = createSwitcherConnection({protocol, host, port, transport});
+    const connection = createSwitcherConnection({
+      protocol,
+      host,
+      port,
+      transport,
+      isExpectedDevice(identity) {
+        const switcher = findRow(records.store.getState().switchers, id);
+        return !!switcher && isSavedDevice(switcher, identity);
+      },
+    });
+    const entry = {id, protocol, host, port, connection};
     const unsubscribe = observeValue(
       [connection.store],
       () => connection.store.getState().connectionState,
       connectionState =>
         store.setState(({entries}) => ({
-          entries: upsertRow(entries, {id, protocol, host, port, connection, connectionState}),
+          entries: upsertRow(entries, {...entry, connectionState, stateChangedAtMs: Date.now()}),
         })),
     );
     unsubscribeById.set(id, unsubscribe);

@@ -32,7 +32,12 @@ export function createDeviceServices({network}: Adapters, core: CoreServices): D
     });
   const activeSwitcher = followRole('switcher');
   const activeEncoder = followRole('encoder');
-  const switchers = createSavedSwitcherService(network.transport, core, activeEncoder);
+  const switchers = createSavedSwitcherService(
+    network.transport,
+    core,
+    connectionPool,
+    activeEncoder,
+  );
 
   core.lifecycle.registerTask(() =>
     combineUnsubscribes([

@@ -13,8 +13,11 @@ import {throwIfAborted} from '../../Helpers/timing';
 import type {CoreServices} from '../coreServices';
 import {DEFAULT_PORT_BY_PROTOCOL, detectSwitcher} from '../detectSwitcher';
 import type {ActiveDevice} from './activeDevice';
+import type {ConnectionPool, PoolEntry} from './connectionPool';
+import {waitForAnnouncement} from './deviceIdentity';
 import type {DiscoveredSwitcher} from './discoveredSwitchers';
 
+const UNKNOWN_DEVICE = {model: null, hardwareId: null, uniqueId: null, lastSeen: null};
 const PRODUCT_LINE_BY_PROTOCOL = {atem: 'ATEM', webPresenter: 'Web Presenter'};
 
 export const switcherFormSchema = z.object({
@@ -33,7 +36,10 @@ export interface SavedSwitcherService {
   addDiscoveredSwitcher(device: DiscoveredSwitcher, isConfirmed: boolean): Promise<void>;
   selectSwitcher(switcherId: string): Promise<void>;
   selectEncoder(switcherId: string): Promise<void>;
-  confirmSwitcher(switcherId: string): Promise<void>;
+  /** Makes the device that answers at the saved address the saved device. */
+  acceptOtherDevice(switcherId: string): Promise<void>;
+  /** Stores the user's confirmation, and waits until the connected device has been identified. */
+  prepareForKey(switcher: Switcher): Promise<void>;
   removeSwitcher(switcherId: string): Promise<void>;
 }
 
@@ -52,9 +58,13 @@ function getPort(address: HostAddress, protocol: SwitcherProtocol): number {
 
 export function createSavedSwitcherService(
   transport: SwitcherTransport,
-  {records, preferences}: Pick<CoreServices, 'records' | 'preferences'>,
+  {records, preferences, discovery}: Pick<CoreServices, 'records' | 'preferences' | 'discovery'>,
+  pool: ConnectionPool,
   activeEncoder: ReadonlyStore<ActiveDevice>,
 ): SavedSwitcherService {
+  const findEntry = (switcherId: string): PoolEntry | null =>
+    findRow(pool.getState().entries, switcherId);
+
   const getSwitchers = (): Switcher[] => records.store.getState().switchers;
 
   const writeSwitcher = (switcher: Switcher): Promise<void> =>
@@ -96,7 +106,11 @@ export function createSavedSwitcherService(
   }
 
   return {
-    confirmSwitcher,
+    async prepareForKey(switcher) {
+      await confirmSwitcher(switcher.id);
+      const sessionAgeMs = Date.now() - (findEntry(switcher.id)?.stateChangedAtMs ?? 0);
+      await waitForAnnouncement(switcher, sessionAgeMs, discovery);
+    },
     async saveSwitcher(values, signal, switcherId) {
       const {address} = values;
       const edited = findRow(getSwitchers(), switcherId);
@@ -114,7 +128,7 @@ export function createSavedSwitcherService(
       const id = existing?.id ?? createUuid();
       const name =
         values.name || existing?.name || device.model || PRODUCT_LINE_BY_PROTOCOL[device.protocol];
-      await writeSwitcher({...device, id, name, uniqueId: null, isConfirmed: true, lastSeen: null});
+      await writeSwitcher({...UNKNOWN_DEVICE, ...device, id, name, isConfirmed: true});
 
       // A Web Presenter cannot switch, so it does not replace an active switcher.
       const activeSwitcher = findRow(getSwitchers(), preferences.store.getState().activeSwitcherId);
@@ -125,15 +139,20 @@ export function createSavedSwitcherService(
     async addDiscoveredSwitcher({uniqueIds: [uniqueId], ...device}, isConfirmed) {
       const id = createUuid();
       await writeSwitcher({
+        ...UNKNOWN_DEVICE,
         ...device,
         id,
         protocol: 'atem',
-        model: null,
         uniqueId,
         isConfirmed,
-        lastSeen: null,
       });
       await activateSwitcher(id);
+    },
+    async acceptOtherDevice(switcherId) {
+      await records.updateRecords(({switchers}) => ({
+        switchers: patchRow(switchers, switcherId, {...UNKNOWN_DEVICE, isConfirmed: true}),
+      }));
+      findEntry(switcherId)?.connection.reconnectStaleSession();
     },
     async selectSwitcher(switcherId) {
       await confirmSwitcher(switcherId);

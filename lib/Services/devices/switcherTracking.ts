@@ -65,14 +65,17 @@ export function trackAddresses(
   );
 }
 
-/** Stores `model` and `lastSeen` when a connection starts and when it is lost. */
+/** Stores the device's identity when a connection starts, and `lastSeen` also when it is lost. */
 export function trackLastSeen({records}: Dependencies, pool: ConnectionPool): Unsubscribe {
   return pool.subscribe(({entries}, previous) => {
     for (const {id, connection, connectionState} of entries) {
       const wasConnected = findRow(previous.entries, id)?.connectionState === 'connected';
       if (wasConnected !== (connectionState === 'connected')) {
-        const model = connection.store.getState().productName;
-        const changes = {lastSeen: new Date().toISOString(), ...(model && {model})};
+        const {productName: model, hardwareId} = connection.store.getState();
+        const changes = {
+          lastSeen: new Date().toISOString(),
+          ...(!wasConnected && {model, hardwareId}),
+        };
         records
           .updateRecords(({switchers}) => ({switchers: patchRow(switchers, id, changes)}))
           .catch(ignoreError);

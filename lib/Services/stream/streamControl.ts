@@ -129,7 +129,7 @@ export function createStreamControlService(
     }
 
     broadcastEnding.cancelEnding();
-    await switchers.confirmSwitcher(switcher.id);
+    await switchers.prepareForKey(switcher);
     const settings = await fetchStreamSettings(destination, signal);
     const broadcast = await broadcastSteps.prepareBroadcast(destination, signal);
     await startEncoder(encoder, settings, signal);
@@ -161,7 +161,7 @@ export function createStreamControlService(
         throw new AppError('alreadyStreaming', `switcher ${switcher.id} is streaming`);
       }
       const settings = await fetchStreamSettings(destination, signal);
-      await switchers.confirmSwitcher(switcher.id);
+      await switchers.prepareForKey(switcher);
       throwIfAborted(signal);
       await connection.sendStreamSettings(settings);
       await destinations.selectDestination(destination.id);

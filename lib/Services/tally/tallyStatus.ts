@@ -1,5 +1,5 @@
 import type {ReadonlyStore} from '../../../types/store';
-import type {SwitcherInput, TallyState} from '../../../types/switcher';
+import type {ConnectionFault, SwitcherInput, TallyState} from '../../../types/switcher';
 import {createDerivedStore} from '../../Helpers/derivedStore';
 import {selectTallyState} from '../../Helpers/switcherSnapshot';
 import type {CoreServices} from '../coreServices';
@@ -9,7 +9,7 @@ import type {LockedTallyService} from './lockedTally';
 export type UnknownTallyCause =
   | 'noSwitcher'
   | 'encoderOnly'
-  | 'noFreeSlot'
+  | ConnectionFault
   | 'searching'
   | 'lost'
   | 'noInput'

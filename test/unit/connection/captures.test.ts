@@ -95,7 +95,10 @@ describeWithCaptures('state dumps of real switchers', () => {
     }
 
     expect(state.isComplete).toBe(true);
-    expect(buildDeviceStatus(state, EMPTY_SNAPSHOT)).toEqual(getExpectedStatus(expected));
+    expect(buildDeviceStatus(state, EMPTY_SNAPSHOT)).toEqual({
+      ...getExpectedStatus(expected),
+      hardwareId: /-v8\./.test(fileName) ? null : expect.stringMatching(/^[0-9a-f]{32}$/),
+    });
     const service = expected.streaming?.service;
     expect(state.streamTarget).toEqual(
       service ? {serverUrl: service.url, streamKey: service.key} : null,

@@ -104,7 +104,7 @@ it('asks again before a key goes to a moved switcher that is known only by name'
   const atem = await switchers.mountAtem({});
   const {services} = await startTestApp({environment});
   await jest.advanceTimersByTimeAsync(1500);
-  await services.switchers.confirmSwitcher(getActiveStatus(services).id);
+  await services.switchers.selectSwitcher(getActiveStatus(services).id);
 
   atem.unmountSimulator();
   await switchers.mountAtem({host: '192.0.2.77'});
