@@ -76,7 +76,7 @@ export function createNodeTransport(bindAddress?: string): LightTransport {
       };
     },
 
-    async openTcpSocket({host, port}, {signal, ...handlers}) {
+    async openTcpSocket({host, port}, {signal, resetsOnClose, ...handlers}) {
       const socket = connect({host, port, noDelay: true});
       try {
         await once(socket, 'connect', {signal});
@@ -84,7 +84,7 @@ export function createNodeTransport(bindAddress?: string): LightTransport {
         socket.destroy();
         throw toTransportError(error, signal);
       }
-      return wrapTcpSocket(socket, () => handlers);
+      return wrapTcpSocket(socket, () => handlers, resetsOnClose);
     },
 
     async openWebSocket(url, {signal, onData, onClose}) {

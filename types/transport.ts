@@ -41,6 +41,14 @@ export interface StreamSocketOptions<Data> extends StreamHandlers<Data> {
   signal: AbortSignal;
 }
 
+export interface TcpSocketOptions extends StreamSocketOptions<Uint8Array> {
+  /**
+   * `closeSocket` discards unacknowledged data and resets the connection. Otherwise the system
+   * retransmits that data after the close, and delivers it whenever the link returns.
+   */
+  resetsOnClose?: boolean;
+}
+
 export interface HttpRequest {
   method: 'GET' | 'POST' | 'DELETE';
   url: string;
@@ -69,10 +77,7 @@ export interface HttpClient {
  */
 export interface SwitcherTransport {
   openUdpSocket(options: UdpSocketOptions): Promise<UdpSocket>;
-  openTcpSocket(
-    target: Endpoint,
-    options: StreamSocketOptions<Uint8Array>,
-  ): Promise<StreamSocket<Uint8Array>>;
+  openTcpSocket(target: Endpoint, options: TcpSocketOptions): Promise<StreamSocket<Uint8Array>>;
 }
 
 export interface LightTransport extends SwitcherTransport, HttpClient {

@@ -100,7 +100,9 @@ export async function connectBridge(phoneNumber: number): Promise<BridgeClient> 
         };
       },
       openTcpSocket: ({host, port}, options) =>
-        openStream(options, handleId => server.openTcpSocket(handleId, {host, port})),
+        openStream(options, handleId =>
+          server.openTcpSocket(handleId, {host, port}, options.resetsOnClose),
+        ),
       openWebSocket: (url, options) =>
         openStream(options, handleId => server.openWebSocket(handleId, url)),
       sendHttpRequest({signal, ...request}) {

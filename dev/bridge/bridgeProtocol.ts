@@ -12,7 +12,7 @@ export const BRIDGE_PATH = '/bridge';
 export interface NetworkFunctions {
   openUdpSocket(handleId: number, localPort: number): Promise<void>;
   sendDatagram(handleId: number, bytes: Uint8Array, target: Endpoint): void;
-  openTcpSocket(handleId: number, target: Endpoint): Promise<void>;
+  openTcpSocket(handleId: number, target: Endpoint, resetsOnClose?: boolean): Promise<void>;
   openWebSocket(handleId: number, url: string): Promise<void>;
   sendData(handleId: number, data: Uint8Array | string): void;
   sendHttpRequest(handleId: number, request: Omit<HttpRequest, 'signal'>): Promise<HttpResponse>;

@@ -84,11 +84,11 @@ export function createNetworkFunctions(
           handles.get(handleId)?.socket?.sendDatagram?.(bytes, target);
         }
       },
-      openTcpSocket(handleId, target) {
+      openTcpSocket(handleId, target, resetsOnClose) {
         checkTarget(target.host);
         const handlers = forwardHandlers(handleId, 'onData', 'onClose');
         return openSocket(handleId, signal =>
-          transport.openTcpSocket(target, {signal, ...handlers}),
+          transport.openTcpSocket(target, {signal, resetsOnClose, ...handlers}),
         );
       },
       openWebSocket(handleId, url) {

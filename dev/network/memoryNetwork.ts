@@ -89,6 +89,7 @@ export function createMemoryNetwork(): MemoryNetwork {
   function openStream<Data>(
     acceptStream: AcceptStream<Data>,
     clientHandlers: StreamHandlers<Data>,
+    resetsOnClose = false,
   ): StreamSocket<Data> {
     let isOpen = true;
     tcpSocketCount++;
@@ -105,7 +106,13 @@ export function createMemoryNetwork(): MemoryNetwork {
     });
     return {
       sendData: data => isOpen && deferTask(() => serverHandlers.onData(data)),
-      closeSocket: () => closeOnce(() => deferTask(() => serverHandlers.onClose())),
+      closeSocket: () =>
+        closeOnce(() => {
+          if (resetsOnClose) {
+            serverHandlers.onReset?.();
+          }
+          deferTask(() => serverHandlers.onClose());
+        }),
     };
   }
 
@@ -126,7 +133,7 @@ export function createMemoryNetwork(): MemoryNetwork {
     },
     openTcpSocket: (target, options) =>
       connectToHandler(target, 'acceptTcpSocket', options.signal, acceptStream =>
-        openStream(acceptStream, options),
+        openStream(acceptStream, options, options.resetsOnClose),
       ),
     openWebSocket: (url, options) =>
       connectToHandler(

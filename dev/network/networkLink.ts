@@ -83,8 +83,11 @@ export function createNetworkLink(conditions: Partial<LinkConditions> = {}, seed
         sendData: data => sendToPhone(() => socket.sendData(data)),
         closeSocket: () => sendToPhone(() => socket.closeSocket()),
       });
+      let isDiscarded = false;
       return {
-        onData: data => sendToDevice(() => handlers.onData(data)),
+        onData: data => sendToDevice(() => isDiscarded || handlers.onData(data)),
+        // A reset ends retransmission. It does not recall data that is already on a working link.
+        onReset: () => (isDiscarded = !store.getState().isPlugged),
         onClose: () => sendToDevice(() => handlers.onClose()),
       };
     };

@@ -34,12 +34,16 @@ function wrapStream<Data>(
 export function wrapTcpSocket(
   socket: Socket,
   acceptStream: AcceptStream<Uint8Array>,
+  resetsOnClose = false,
 ): StreamSocket<Uint8Array> {
   return wrapStream<Uint8Array>(
     socket,
     'data',
     bytes => bytes,
-    {sendData: data => socket.write(data), closeSocket: () => socket.destroySoon()},
+    {
+      sendData: data => socket.write(data),
+      closeSocket: () => (resetsOnClose ? socket.resetAndDestroy() : socket.destroySoon()),
+    },
     acceptStream,
   );
 }

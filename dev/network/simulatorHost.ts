@@ -15,7 +15,12 @@ export interface ServerRequest {
   remoteHost: string;
 }
 
-export type AcceptStream<Data> = (socket: StreamSocket<Data>) => StreamHandlers<Data>;
+interface ServerStreamHandlers<Data> extends StreamHandlers<Data> {
+  /** Precedes `onClose` when the client resets the connection. In memory only. */
+  onReset?(): void;
+}
+
+export type AcceptStream<Data> = (socket: StreamSocket<Data>) => ServerStreamHandlers<Data>;
 
 /** What a simulator serves on one port. `acceptTcpSocket` excludes HTTP and WebSockets. */
 export interface SimulatorHandlers {

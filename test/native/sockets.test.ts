@@ -85,10 +85,10 @@ describe('UDP', () => {
 });
 
 describe('TCP', () => {
-  function startConnecting() {
+  function startConnecting(options = {}) {
     const controller = new AbortController();
     const handlers = {onData: jest.fn(), onClose: jest.fn()};
-    const opening = openTcpSocket(DEVICE, {signal: controller.signal, ...handlers});
+    const opening = openTcpSocket(DEVICE, {signal: controller.signal, ...handlers, ...options});
     const [id] = TcpSockets.connect.mock.lastCall;
     const emitEvent = (name, fields = {}) => emitNativeEvent(name, {id, connection: {}, ...fields});
     return {controller, opening, emitEvent, ...handlers};
@@ -122,6 +122,15 @@ describe('TCP', () => {
 
     await expect(opening).rejects.toMatchObject({code});
     expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    [true, true],
+    [undefined, false],
+  ])('passes resetsOnClose %s to the native module as %s', (resetsOnClose, expected) => {
+    startConnecting({resetsOnClose});
+
+    expect(TcpSockets.connect.mock.lastCall[3].resetsOnClose).toBe(expected);
   });
 
   it('releases an aborted connect and makes no native call when it completes late', async () => {

@@ -79,6 +79,7 @@ export function openPresenterChannel(options: PresenterChannelOptions): Presente
   options.transport
     .openTcpSocket(options.target, {
       signal,
+      resetsOnClose: true,
       onData: chunk => (socket ? handleChunk(chunk) : earlyChunks.push(chunk)),
       onClose: endChannel,
     })

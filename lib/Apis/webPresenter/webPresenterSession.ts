@@ -75,7 +75,7 @@ export function openWebPresenterSession(options: SessionOptions): SwitcherSessio
   }
 
   /**
-   * The kernel delivers written data whenever the link returns, even after the socket is closed.
+   * The kernel retransmits written data until the socket is reset, which a suspended app cannot do.
    * So `writeBlocks` runs only directly after a reply, and only for `COMMAND_TIMEOUT_MS` from now.
    */
   function enqueueWrite(

@@ -1,5 +1,5 @@
 import TcpSockets from 'react-native-tcp-socket';
-import type {Endpoint, StreamSocket, StreamSocketOptions} from '../../../types/transport';
+import type {Endpoint, StreamSocket, TcpSocketOptions} from '../../../types/transport';
 import {AppError} from '../../Helpers/appError';
 import {createSendTracker} from './sendTracker';
 import {openStreamSocket} from './streamSocket';
@@ -15,10 +15,11 @@ function toTransportError({message}: Error): AppError {
 
 export function openTcpSocket(
   {host, port}: Endpoint,
-  options: StreamSocketOptions<Uint8Array>,
+  {resetsOnClose = false, ...options}: TcpSocketOptions,
 ): Promise<StreamSocket<Uint8Array>> {
+  const connectOptions = {host, port, resetsOnClose, connectTimeout: CONNECT_TIMEOUT_MS};
   return openStreamSocket(options, ({onOpen, onData, onEnd}) => {
-    const socket = TcpSockets.connect({host, port, connectTimeout: CONNECT_TIMEOUT_MS}, () => {
+    const socket = TcpSockets.connect(connectOptions, () => {
       // On Android, a call for a destroyed socket throws in Java and ends the process.
       if (!socket.destroyed) {
         socket.setNoDelay(true);

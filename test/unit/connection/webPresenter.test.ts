@@ -181,6 +181,21 @@ describe('faults', () => {
     expect(device.getCommandCount('Start')).toBe(0);
   });
 
+  it('does not deliver a rejected Start when the link failed between the poll and the write', async () => {
+    const {connection, device, states} = await connectWithRewrite(text => {
+      if (text.includes('Action: Start')) {
+        device.setPlugged(false);
+      }
+      return text;
+    });
+
+    expect(await waitForOutcome(connection.sendCommand(START))).toBe('notConfirmed');
+    device.setPlugged(true);
+    await advanceUntil(() => states.at(-1) === 'connected');
+
+    expect(device.getCommandCount('Start')).toBe(0);
+  });
+
   it('writes no settings when a stream has started just before', async () => {
     const {connection, device} = await connectPresenter();
 
