@@ -2,6 +2,7 @@ import type {Broadcast, Ingest, PlatformAccount} from '../../../types/platforms'
 import type {Destination, StoredRecords} from '../../../types/records';
 import type {EncoderState} from '../../../types/switcher';
 import {findAccountDestination, findOpenBroadcast} from '../../Helpers/broadcasts';
+import {findRow} from '../../Helpers/rows';
 import type {ActiveDevice} from '../devices/activeDevice';
 import type {BroadcastReportState} from '../platforms/broadcastReports';
 import type {EncoderMonitorState} from './encoderMonitor';
@@ -14,7 +15,7 @@ export interface BroadcastStatus {
   isLive: boolean;
   /** The encoder holds the destination's key, or did when it was last connected. */
   isKeyHeld: boolean;
-  /** False when the encoder's key is known to belong to another destination. */
+  /** False when the encoder is known to use another server. A custom destination can hold the channel's key. */
   mayOwnKey: boolean;
 }
 
@@ -41,7 +42,9 @@ export function listBroadcastStatuses(
     }
     const broadcast = findOpenBroadcast(broadcasts, account.id);
     const isKeyHeld = lastHeldDestinationIds.includes(destination.id);
-    const mayOwnKey = isKeyHeld || lastHeldDestinationIds.length === 0;
+    const mayOwnKey = lastHeldDestinationIds.every(
+      id => findRow(destinations, id)?.serverUrl === destination.serverUrl,
+    );
     return {
       account,
       destination,

@@ -5,6 +5,7 @@ import {
 import {delayResponse, FAULTS, ROUTES} from '../../support/fakePlatformApi';
 import {installFakeTimers, runUntilSettled} from '../../support/fakeTimers';
 import {startStreamingApp} from '../../support/platformApp';
+import {createDestinationRow} from '../../support/sampleRecords';
 
 installFakeTimers();
 
@@ -182,6 +183,24 @@ describe('a broadcast with another key than the device’s', () => {
 
     expect(app.getRemoteStatuses()).toEqual(['live']);
   });
+});
+
+it('ends the live broadcast whose key is stored only as a custom destination', async () => {
+  await startStudioShow();
+  addOtherEncodersBroadcast();
+  const {serverUrl, streamKey} = app.atem.getState();
+  await app.services.lifecycle.deleteAllData();
+  await app.services.lifecycle.completeOnboarding();
+  await app.services.records.updateRecords((_records, addSecret) => ({
+    destinations: [createDestinationRow(addSecret, {serverUrl, streamKey})],
+  }));
+  await app.connectAccount('youtube');
+  await jest.advanceTimersByTimeAsync(3000);
+
+  await app.stopStream();
+
+  expect(app.atem.getState().streamState).toBe('idle');
+  expect(app.getRemoteStatuses()).toEqual(['complete', 'live']);
 });
 
 describe('a second phone', () => {
