@@ -30,6 +30,10 @@ const preferencesSchema = z.object({
   phoneId: optionalId,
   lastBroadcastTitle: z.string().catch(''),
   lastBroadcastVisibility: z.enum(['public', 'unlisted', 'private']).catch('unlisted'),
+  /** Inserts that YouTube may have carried out although no broadcast row was stored. */
+  pendingBroadcastInserts: z
+    .array(z.object({accountId: z.string(), title: z.string(), scheduledAt: z.string()}))
+    .catch([]),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;

@@ -1,6 +1,7 @@
 import type {RequestContext, Visibility} from '../../../types/platforms';
 import type {YouTubeApi} from '../../Apis/youtube/youtubeApi';
 import type {RemoteBroadcast} from '../../Apis/youtube/youtubeResources';
+import type {PreferenceService} from '../preferences';
 import type {RecordService} from '../records';
 
 /** YouTube needs a start time in the future, also by its own clock. */
@@ -17,8 +18,8 @@ export interface BroadcastRequest {
 export interface BroadcastInsertion {
   /** Returns the broadcast of an earlier attempt with the same values, or inserts one. */
   insertOnce(context: RequestContext, request: BroadcastRequest): Promise<RemoteBroadcast>;
-  /** Forgets the attempts, once their broadcast has been stored. */
-  clearAttempts(): void;
+  /** Removes the attempts, once their broadcast has been stored. */
+  clearAttempts(): Promise<void>;
 }
 
 export function formatStartTime(epochMs: number): string {
@@ -28,13 +29,12 @@ export function formatStartTime(epochMs: number): string {
 /** liveBroadcasts.insert has no request id, so an attempt is recognised by title and start time. */
 export function createBroadcastInsertion(
   records: RecordService,
+  preferences: PreferenceService,
   youtube: YouTubeApi,
 ): BroadcastInsertion {
-  let attempts: BroadcastRequest[] = [];
-
   function listAttemptedStartTimes(request: BroadcastRequest): (string | null)[] {
     const unboundRows = records.store.getState().broadcasts.filter(row => !row.remoteStreamId);
-    return [...attempts, ...unboundRows]
+    return [...preferences.store.getState().pendingBroadcastInserts, ...unboundRows]
       .filter(({accountId, title}) => accountId === request.accountId && title === request.title)
       .map(attempt => attempt.scheduledAt)
       .filter(startTime => !request.scheduledAt || startTime === request.scheduledAt);
@@ -56,11 +56,12 @@ export function createBroadcastInsertion(
       }
       const scheduledAt =
         request.scheduledAt ?? formatStartTime(Date.now() + DEFAULT_START_DELAY_MS);
-      attempts.push({...request, scheduledAt});
+      const attempt = {accountId: request.accountId, title: request.title, scheduledAt};
+      await preferences.updatePreferences(({pendingBroadcastInserts}) => ({
+        pendingBroadcastInserts: [...pendingBroadcastInserts, attempt],
+      }));
       return youtube.insertBroadcast(context, {...request, scheduledAt});
     },
-    clearAttempts() {
-      attempts = [];
-    },
+    clearAttempts: () => preferences.updatePreferences({pendingBroadcastInserts: []}),
   };
 }

@@ -57,7 +57,7 @@ export function createBroadcastSetup({
   preferences: PreferenceService;
   localization: i18n;
 }): BroadcastSetup {
-  const insertion = createBroadcastInsertion(records, youtube);
+  const insertion = createBroadcastInsertion(records, preferences, youtube);
   const creationByRequestKey = new Map<string, Promise<string>>();
 
   /** Binds the app's stream unless `remote` has one. A closed broadcast gets no `stream`. */
@@ -109,7 +109,7 @@ export function createBroadcastSetup({
       signal,
     );
     const {id} = await rows.addBroadcast(accountId, inserted);
-    insertion.clearAttempts();
+    await insertion.clearAttempts();
     const {remote, stream} = await tokens.runAuthorized(
       accountId,
       context => resolveStream(context, inserted),

@@ -83,18 +83,22 @@ describe('createBroadcast', () => {
     expect(app.getRecords().broadcasts).toMatchObject([{state: 'created', remoteStreamId: null}]);
   });
 
-  it('adopts the broadcast of a cancelled attempt', async () => {
-    const controller = new AbortController();
-    app.api.injectFault(ROUTES.insertBroadcast, FAULTS.lostResponse, 1);
-    setTimeout(() => controller.abort(), 5000);
-    await expect(runUntilSettled(app.createBroadcast({}, controller.signal))).rejects.toMatchObject(
-      {code: 'cancelled'},
-    );
+  it.each([false, true])(
+    'adopts the broadcast of an unanswered insert (restart: %s)',
+    async restarts => {
+      const controller = new AbortController();
+      app.api.injectFault(ROUTES.insertBroadcast, FAULTS.lostResponse, 1);
+      setTimeout(() => controller.abort(), 5000);
+      await expect(
+        runUntilSettled(app.createBroadcast({}, controller.signal)),
+      ).rejects.toMatchObject({code: 'cancelled'});
+      app = restarts ? await app.restartApp() : app;
 
-    await app.createBroadcast();
+      await app.createBroadcast();
 
-    expectOneReadyBroadcast();
-  });
+      expectOneReadyBroadcast();
+    },
+  );
 
   it('adopts an unbound broadcast after a restart', async () => {
     app.api.injectFault(ROUTES.bindBroadcast, FAULTS.unavailable);
