@@ -101,3 +101,19 @@ test('lists the devices of a Tally Arbiter server, and does not claim a confirma
   );
   expect(simulation.lights.tallyArbiter.getCallCount()).toBe(1);
 });
+
+test('does not save a Tally Arbiter light whose device the server does not have', async ({
+  page,
+  openApp,
+  simulation,
+}) => {
+  const {light} = simulation.lights.tallyArbiter;
+  await openApp({records: () => ({lights: [{...light, name: 'Balcony', deviceId: '00000000'}]})});
+  await openLightsList(page);
+  await pressButton(page, /^Balcony/);
+  await expect(getOption(page, 'Stage left')).toBeVisible();
+
+  await pressButton(page, 'Save');
+
+  await expect(page.getByRole('alert')).toContainText('Choose one of the server’s devices');
+});

@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {findRow} from '../../../lib/Helpers/rows';
@@ -14,6 +15,13 @@ const ArbiterFields = () => {
   const {control, getValues, setValue} = useLightForm();
   const {field, fieldState, formState} = useController({control, name: 'deviceId'});
   const {devices, status, reloadDevices} = useArbiterDevices();
+
+  // The address may have changed to a server that does not have the chosen device.
+  useEffect(() => {
+    if ((status === 'listed' || status === 'empty') && !findRow(devices, getValues('deviceId'))) {
+      setValue('deviceId', '');
+    }
+  }, [devices, getValues, setValue, status]);
 
   /** The light takes the device's name, unless the user has given it one. */
   const chooseDevice = (deviceId: string) => {
