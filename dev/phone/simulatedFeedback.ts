@@ -30,7 +30,6 @@ function createNotifications(
 
   function deliverNotification(notification: LocalNotification): void {
     const {id, timeoutMs} = notification;
-    clearTimeout(scheduleTimers.get(id));
     clearTimeout(expiryTimers.get(id));
     if (store.getState().allowsNotifications) {
       store.setState(state => ({notifications: upsertRow(state.notifications, notification)}));

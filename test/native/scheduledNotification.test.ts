@@ -2,6 +2,7 @@ import {nativeModules} from './support/nativeModules';
 import {createNotificationAdapter} from '../../lib/Compat/feedback/notifications';
 
 const DELIVERY_LATENCY_MS = 50;
+const REFRESH_INTERVAL_MS = 5000;
 const WATCHDOG_DELAY_MS = 15000;
 
 /**
@@ -28,28 +29,40 @@ function installNotificationCenter(replacementTime) {
     pendingTimers.set(id, setTimeout(deliverNotification, delayMs));
   }
 
-  Object.assign(nativeModules.NotifeeApiModule, {
+  const methods = {
     displayNotification: async notification => addRequest(notification, DELIVERY_LATENCY_MS),
     createTriggerNotification: async (notification, {timestamp}) =>
       addRequest(notification, timestamp - Date.now()),
     getDisplayedNotifications: async () =>
       Array.from(deliveredById, ([id, notification]) => ({id, notification})),
     cancelTriggerNotification: async id => removePending(id),
-    cancelNotification: async id => removeNotification(id),
+    cancelDisplayedNotification: async id => deliveredById.delete(id),
     cancelAllNotificationsWithIds: async ids => ids.forEach(removeNotification),
-  });
+  };
+  Object.assign(nativeModules.NotifeeApiModule, methods);
 
-  return {listTitles: () => Array.from(deliveredById.values(), ({title}) => title).reverse()};
+  function terminateProcess() {
+    for (const name of Object.keys(methods)) {
+      nativeModules.NotifeeApiModule[name] = () => new Promise(() => {});
+    }
+  }
+
+  return {
+    terminateProcess,
+    listTitles: () => Array.from(deliveredById.values(), ({title}) => title).reverse(),
+  };
 }
 
 const createNotification = title => ({id: 'tally', channelName: 'Tally', title, body: 'Camera 1'});
 
-/** Repeats the calls of `registerLockScreenNotifications` for 20 s. */
-async function showTally(adapter, title) {
-  adapter.showNotification(createNotification(title));
-  for (let refreshIndex = 0; refreshIndex < 4; refreshIndex++) {
+/** Repeats the calls of `registerLockScreenNotifications`. */
+async function showTally(adapter, title, durationMs = 20000) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += REFRESH_INTERVAL_MS) {
     adapter.scheduleNotification(createNotification('Tally stopped'), WATCHDOG_DELAY_MS);
-    await jest.advanceTimersByTimeAsync(5000);
+    if (elapsedMs === 0) {
+      adapter.showNotification(createNotification(title));
+    }
+    await jest.advanceTimersByTimeAsync(Math.min(durationMs, REFRESH_INTERVAL_MS));
   }
 }
 
@@ -71,6 +84,27 @@ describe.each([
     await showTally(adapter, 'Preview');
     expect(listTitles()).toEqual(['Preview']);
   });
+
+  it.each([
+    [100, []],
+    [300, []],
+    [100, ['On air']],
+  ])(
+    'reports a termination %i ms after a colour that follows %j',
+    async (delayMs, earlierTitles) => {
+      const {listTitles, terminateProcess} = installNotificationCenter(replacementTime);
+      const adapter = createNotificationAdapter();
+      for (const title of earlierTitles) {
+        await showTally(adapter, title);
+      }
+      await showTally(adapter, 'Preview', delayMs);
+
+      terminateProcess();
+      await jest.advanceTimersByTimeAsync(WATCHDOG_DELAY_MS);
+
+      expect(listTitles()[0]).toBe('Tally stopped');
+    },
+  );
 
   it('cancels the notifications of a terminated process', async () => {
     const {listTitles} = installNotificationCenter(replacementTime);

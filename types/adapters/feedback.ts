@@ -49,7 +49,7 @@ export interface NotificationAdapter {
    * Elsewhere each `showNotification` lights the screen again.
    */
   supportsTimeout: boolean;
-  /** Also cancels a scheduled notification with the same `id`. */
+  /** A scheduled notification with the same `id` stays scheduled throughout. */
   showNotification(notification: LocalNotification): Promise<void>;
   /** Delivered even if the process has ended. Replaces a scheduled one with the same `id`. */
   scheduleNotification(notification: LocalNotification, delayMs: number): Promise<void>;

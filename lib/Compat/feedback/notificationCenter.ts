@@ -1,5 +1,6 @@
 import notifee, {TriggerType, type Notification} from '@notifee/react-native';
 import type {NotificationId} from '../../../types/adapters/feedback';
+import {ignoreError} from '../../Helpers/appError';
 import {waitForDelay} from '../../Helpers/timing';
 
 /** iOS applies a request asynchronously. Until then it is pending, and the next one replaces it. */
@@ -16,7 +17,22 @@ interface NotificationCenter {
   cancelNotification(id: NotificationId): Promise<void>;
 }
 
+interface ScheduledNotification {
+  notification: Notification;
+  timestamp: number;
+}
+
 const getSeparateId = (id: NotificationId): string => `${id}.scheduled`;
+
+async function createTrigger(
+  id: string,
+  {notification, timestamp}: ScheduledNotification,
+): Promise<void> {
+  await notifee.createTriggerNotification(
+    {...notification, id},
+    {type: TriggerType.TIMESTAMP, timestamp},
+  );
+}
 
 async function checkDelivery(id: NotificationId): Promise<boolean> {
   await waitForDelay(SETTLE_DELAY_MS);
@@ -29,42 +45,50 @@ async function checkDelivery(id: NotificationId): Promise<boolean> {
  * which. If it is at scheduling, later ones get a separate identifier and appear above the other.
  */
 export function createNotificationCenter(): NotificationCenter {
-  /** Holds a notification from its display until the next `scheduleNotification`. */
-  const newlyShownById = new Map<NotificationId, Notification>();
-  const scheduledIds = new Set<NotificationId>();
+  const scheduledById = new Map<NotificationId, ScheduledNotification>();
   let replacementTime: 'unknown' | 'delivery' | 'scheduling' = 'unknown';
+
+  /** Moves `scheduled` from the separate identifier back to that of `shownNotification`. */
+  async function restoreSharedId(
+    id: NotificationId,
+    scheduled: ScheduledNotification,
+    shownNotification: Notification,
+  ): Promise<void> {
+    const wasDelivered = await checkDelivery(id);
+    await createTrigger(id, scheduled);
+    if (wasDelivered && replacementTime === 'unknown') {
+      replacementTime = (await checkDelivery(id)) ? 'delivery' : 'scheduling';
+    }
+    if (replacementTime === 'scheduling') {
+      await notifee.cancelTriggerNotification(id);
+      await notifee.displayNotification(shownNotification);
+    } else {
+      await notifee.cancelTriggerNotification(getSeparateId(id));
+    }
+  }
 
   return {
     async showNotification(id, notification) {
-      if (scheduledIds.delete(id)) {
+      const scheduled = scheduledById.get(id);
+      if (scheduled) {
+        // A failure must not leave the previous notification standing.
+        await createTrigger(getSeparateId(id), scheduled).catch(ignoreError);
         await notifee.cancelTriggerNotification(id);
-        await notifee.cancelNotification(getSeparateId(id));
+        await notifee.cancelDisplayedNotification(getSeparateId(id));
       }
       await notifee.displayNotification(notification);
-      newlyShownById.set(id, notification);
-    },
-    async scheduleNotification(id, notification, delayMs) {
-      const timestamp = Date.now() + delayMs;
-      const createTrigger = (): Promise<string> =>
-        notifee.createTriggerNotification(
-          {...notification, id: replacementTime === 'scheduling' ? getSeparateId(id) : id},
-          {type: TriggerType.TIMESTAMP, timestamp},
-        );
-      const shownNotification = newlyShownById.get(id);
-      newlyShownById.delete(id);
-      scheduledIds.add(id);
-
-      const wasDelivered = shownNotification && (await checkDelivery(id));
-      await createTrigger();
-      if (wasDelivered && replacementTime === 'unknown') {
-        replacementTime = (await checkDelivery(id)) ? 'delivery' : 'scheduling';
-        if (replacementTime === 'scheduling') {
-          await notifee.cancelTriggerNotification(id);
-          await createTrigger();
-          await notifee.displayNotification(shownNotification);
-        }
+      if (scheduled && replacementTime !== 'scheduling') {
+        await restoreSharedId(id, scheduled, notification);
       }
     },
-    cancelNotification: id => notifee.cancelAllNotifications([id, getSeparateId(id)]),
+    scheduleNotification(id, notification, delayMs) {
+      const scheduled = {notification, timestamp: Date.now() + delayMs};
+      scheduledById.set(id, scheduled);
+      return createTrigger(replacementTime === 'scheduling' ? getSeparateId(id) : id, scheduled);
+    },
+    cancelNotification(id) {
+      scheduledById.delete(id);
+      return notifee.cancelAllNotifications([id, getSeparateId(id)]);
+    },
   };
 }

@@ -86,11 +86,13 @@ export function registerLockScreenNotifications({
     // Showing it again would light the screen, so only a rejected call is repeated.
     let isShown = false;
     return startRefreshing(() => {
+      // Scheduled first, since the process can end at any time after the colour is shown.
+      const scheduling = notifications.scheduleNotification(watchdog, EXPIRY_MS);
       if (!isShown) {
         isShown = true;
         notifications.showNotification(notification).catch(() => (isShown = false));
       }
-      return notifications.scheduleNotification(watchdog, EXPIRY_MS);
+      return scheduling;
     });
   }
 
