@@ -114,16 +114,21 @@ test('flashes a call at most three times a second, and not with reduced motion',
   openApp,
   simulation,
 }) => {
-  const countFlashesInOneSecond = () =>
-    page.getByTestId('flash-overlay').evaluate(async overlay => {
-      let samples = '';
-      for (const endMs = performance.now() + 1000; performance.now() < endMs; ) {
-        samples += Math.round(Number(getComputedStyle(overlay).opacity));
-        await new Promise(requestAnimationFrame);
-      }
-      return samples.match(/1+/g)?.length ?? 0;
-    });
+  // The clock is paused, because a loaded machine can skip every frame of a flash.
+  async function countFlashesInOneSecond() {
+    let samples = '';
+    for (let elapsedMs = 0; elapsedMs < 1000; elapsedMs += 50) {
+      samples += await page
+        .getByTestId('flash-overlay')
+        .evaluate(overlay => Math.round(Number(getComputedStyle(overlay).opacity)));
+      await page.clock.runFor(50);
+    }
+    return samples.match(/1+/g)?.length ?? 0;
+  }
+  await page.clock.install();
   await openApp({preferences: {isReceivingCalls: true}});
+  await openTab(page, 'Settings');
+  await page.clock.pauseAt(Date.now() + 60000);
 
   await callAnnouncedPhone(simulation);
   expect([1, 2, 3]).toContain(await countFlashesInOneSecond());
