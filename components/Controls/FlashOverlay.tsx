@@ -11,7 +11,6 @@ import {ignoreError} from '../../lib/Helpers/appError';
 
 /** Two flashes per second; WCAG 2.3.1 allows three. */
 const FLASH_PERIOD_MS = 500;
-const OPACITY_BY_PHASE = {inputRange: [0, 0.1, 0.5, 0.6, 1], outputRange: [0, 1, 1, 0, 0]};
 
 interface FlashOverlayProps {
   style: StyleProp<ViewStyle>;
@@ -19,7 +18,7 @@ interface FlashOverlayProps {
 
 /** Flashes over its parent while it is mounted. It stays invisible with reduced motion. */
 const FlashOverlay = ({style}: FlashOverlayProps) => {
-  const [phase] = useState(() => new Animated.Value(0));
+  const [opacity] = useState(() => new Animated.Value(0));
   const [isMotionReduced, setIsMotionReduced] = useState(true);
 
   useEffect(() => {
@@ -28,24 +27,21 @@ const FlashOverlay = ({style}: FlashOverlayProps) => {
 
   useEffect(() => {
     if (!isMotionReduced) {
-      const animation = Animated.loop(
-        Animated.timing(phase, {
-          toValue: 1,
-          duration: FLASH_PERIOD_MS,
-          easing: Easing.linear,
+      const createFade = (toValue: number) =>
+        Animated.timing(opacity, {
+          toValue,
+          duration: FLASH_PERIOD_MS / 2,
+          easing: Easing.out(Easing.exp),
           useNativeDriver: true,
-        }),
-      );
+        });
+      const animation = Animated.loop(Animated.sequence([createFade(1), createFade(0)]));
       animation.start();
       return () => animation.stop();
     }
-  }, [isMotionReduced, phase]);
+  }, [isMotionReduced, opacity]);
 
   return (
-    <Animated.View
-      testID="flash-overlay"
-      style={[StyleSheet.absoluteFill, style, {opacity: phase.interpolate(OPACITY_BY_PHASE)}]}
-    />
+    <Animated.View testID="flash-overlay" style={[StyleSheet.absoluteFill, style, {opacity}]} />
   );
 };
 

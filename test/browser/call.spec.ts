@@ -131,7 +131,7 @@ test('flashes a call at most three times a second, and not with reduced motion',
   await page.clock.pauseAt(Date.now() + 60000);
 
   await callAnnouncedPhone(simulation);
-  expect([1, 2, 3]).toContain(await countFlashesInOneSecond());
+  expect([2, 3]).toContain(await countFlashesInOneSecond());
   await page.getByRole('button', {name: 'Call from Director'}).click();
 
   await page.emulateMedia({reducedMotion: 'reduce'});

@@ -65,7 +65,7 @@ for (const tourName of TOUR_NAMES) {
     simulation,
   }) => {
     // The longest rate, so that a loaded machine still finds the transition running.
-    simulation.switchers.atem.configureDevice({frameCounts: [250, 250, 250, 250]});
+    simulation.switchers.atem.configureDevice({frameCounts: new Array(5).fill(250)});
     await openApp(createTourSetup(simulation, 2));
     await openTab(page, 'Settings');
     await page.getByRole('radio', {name: 'Dark'}).click();
