@@ -75,7 +75,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   plateWithRetry: {paddingRight: RETRY_KEY_WIDTH + 2 * SPACING.sm},
-  texts: {flex: 1},
+  // Automatic margins centre the texts, but keep the title in view when the plate has to shrink.
+  texts: {flex: 1, marginVertical: 'auto'},
   subtitleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

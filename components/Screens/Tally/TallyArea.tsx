@@ -21,6 +21,8 @@ import UnknownTallyHint from './UnknownTallyHint';
 import {useCallLight} from './useLightCall';
 
 const RING_SIZE = 148;
+/** The input key at the largest text size, and the state word. */
+const MIN_TALLY_HEIGHT = 108;
 const MIN_STACKED_HEIGHT = 440;
 const MIN_SIDE_BY_SIDE_WIDTH = 520;
 
@@ -98,8 +100,9 @@ const styles = StyleSheet.create({
   area: {flex: 1, overflow: 'hidden'},
   content: {flex: 1, gap: SPACING.md, padding: SPACING.md, pointerEvents: 'box-none'},
   sideBySideContent: {flexDirection: 'row'},
-  tally: {flex: 1, gap: SPACING.sm, pointerEvents: 'box-none'},
+  tally: {flex: 1, minHeight: MIN_TALLY_HEIGHT, gap: SPACING.sm, pointerEvents: 'box-none'},
   controls: {
+    flexShrink: 1,
     alignSelf: 'center',
     justifyContent: 'flex-end',
     gap: SPACING.xs,

@@ -17,10 +17,13 @@ const TallyWarningStrip = () => {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const bannerStyle = useBannerStyle('warningSurface');
-  const [warning] = useStore(useServices().tallyWarnings);
+  const {callReceiver, tallyWarnings} = useServices();
+  const [warning] = useStore(tallyWarnings);
+  const hasIncomingCall = useStore(callReceiver.store, state => state.incomingCall !== null);
   const title = warning && t(`tallyWarnings.${warning}.title`);
   useAnnouncement(title);
-  if (!title) {
+  // On a small screen, both banners together would displace the tally state.
+  if (!title || hasIncomingCall) {
     return null;
   }
   return (
