@@ -15,7 +15,7 @@ export interface BroadcastStatus {
   isLive: boolean;
   /** The encoder holds the destination's key, or did when it was last connected. */
   isKeyHeld: boolean;
-  /** False when the encoder is known to use another server. A custom destination can hold the channel's key. */
+  /** False when the encoder's key is known to belong to another account or server. */
   mayOwnKey: boolean;
 }
 
@@ -42,9 +42,11 @@ export function listBroadcastStatuses(
     }
     const broadcast = findOpenBroadcast(broadcasts, account.id);
     const isKeyHeld = lastHeldDestinationIds.includes(destination.id);
-    const mayOwnKey = lastHeldDestinationIds.every(
-      id => findRow(destinations, id)?.serverUrl === destination.serverUrl,
-    );
+    const mayOwnKey =
+      isKeyHeld ||
+      lastHeldDestinationIds
+        .map(id => findRow(destinations, id))
+        .every(row => row?.accountId === null && row.serverUrl === destination.serverUrl);
     return {
       account,
       destination,

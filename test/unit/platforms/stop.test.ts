@@ -203,6 +203,25 @@ it('ends the live broadcast whose key is stored only as a custom destination', a
   expect(app.getRemoteStatuses()).toEqual(['complete', 'live']);
 });
 
+it('ends the broadcast although another connected channel cannot be queried', async () => {
+  await startShow();
+  await app.services.records.updateRecords(({accounts, destinations}, addSecret) => ({
+    accounts: [{...accounts[0], id: 'other', tokenRef: addSecret('{}')}, ...accounts],
+    destinations: [
+      ...destinations,
+      createDestinationRow(addSecret, {
+        kind: 'platform',
+        accountId: 'other',
+        serverUrl: destinations[0].serverUrl,
+      }),
+    ],
+  }));
+
+  await app.stopStream();
+
+  expect([app.getRemoteStatuses(), getEndErrorCode(app)]).toEqual([['complete'], null]);
+});
+
 describe('a second phone', () => {
   it('shows the live broadcast whose key the device holds, and ends it', async () => {
     await startStudioShow();
