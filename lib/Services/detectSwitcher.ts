@@ -1,4 +1,4 @@
-import type {SwitcherProtocol} from '../../types/switcher';
+import type {DeviceIdentity, SwitcherProtocol} from '../../types/switcher';
 import type {SwitcherTransport} from '../../types/transport';
 import {createMonotonicClock} from '../Helpers/monotonicClock';
 import {combineUnsubscribes} from '../Helpers/subscriptions';
@@ -13,11 +13,10 @@ export const DEFAULT_PORT_BY_PROTOCOL: Record<SwitcherProtocol, number> = {
 const PROTOCOLS = Object.keys(DEFAULT_PORT_BY_PROTOCOL) as SwitcherProtocol[];
 const DETECTION_TIMEOUT_MS = 2000;
 
-export interface DetectedSwitcher {
+/** The identity is `null` for an ATEM that has no free client slot or did not send its state in time. */
+export interface DetectedSwitcher extends DeviceIdentity {
   protocol: SwitcherProtocol;
   port: number;
-  /** `null` for an ATEM that has no free client slot or did not send its state in time. */
-  productName: string | null;
 }
 
 /**
@@ -36,7 +35,7 @@ export function detectSwitcher(options: {
     const timer = setTimeout(() => resolve(partialResult), DETECTION_TIMEOUT_MS);
     const sessions = PROTOCOLS.map(protocol => {
       const port = options.port ?? DEFAULT_PORT_BY_PROTOCOL[protocol];
-      const unnamedResult = {protocol, port, productName: null};
+      const unnamedResult = {protocol, port, productName: null, hardwareId: null};
       // An ATEM handshake identifies the device, whereas any TCP service can send bytes.
       const isAtem = protocol === 'atem';
       return OPEN_SESSION_BY_PROTOCOL[protocol]({
@@ -48,8 +47,8 @@ export function detectSwitcher(options: {
         onActivity() {
           partialResult = isAtem ? unnamedResult : partialResult;
         },
-        onStatus: ({productName, stream}) =>
-          (isAtem || stream) && resolve({protocol, port, productName}),
+        onStatus: ({productName, hardwareId, stream}) =>
+          (isAtem || stream) && resolve({protocol, port, productName, hardwareId}),
         onEnd: ({reason}) => reason === 'noFreeSlot' && resolve(unnamedResult),
       });
     });

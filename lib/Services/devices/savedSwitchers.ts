@@ -94,7 +94,7 @@ export function createSavedSwitcherService(
   async function identifyDevice(
     {address, protocol: assumedProtocol}: SwitcherFormValues,
     signal: AbortSignal,
-  ): Promise<Pick<Switcher, 'protocol' | 'host' | 'port' | 'model'>> {
+  ): Promise<Pick<Switcher, 'protocol' | 'host' | 'port' | 'model' | 'hardwareId'>> {
     const device = await detectSwitcher({...address, transport, signal});
     const protocol = device?.protocol ?? assumedProtocol;
     throwIfAborted(signal);
@@ -102,7 +102,8 @@ export function createSavedSwitcherService(
       throw new AppError('deviceNotFound', `no device answered at host ${address.host}`);
     }
     const model = device?.productName ?? null;
-    return {protocol, host: address.host, port: getPort(address, protocol), model};
+    const hardwareId = device?.hardwareId ?? null;
+    return {protocol, host: address.host, port: getPort(address, protocol), model, hardwareId};
   }
 
   return {

@@ -77,6 +77,18 @@ describe('another device at the saved address, without mDNS', () => {
     expect(app.webPresenter.getState().streamKey).not.toBe(STREAM_KEY);
   });
 
+  it('is refused after the connected device has been added a second time', async () => {
+    const app = await relaunchApp({});
+    const values = {address: {host: app.atem.host, port: null}, name: '', protocol: null};
+    await runForDuration(app.switchers.saveSwitcher(values, new AbortController().signal));
+
+    app.atem.unmountSimulator();
+    await app.mountAtem({host: app.atem.host, uniqueId: OTHER_ID});
+    await advanceTime(5000);
+
+    expect(app.activeSwitcher.getState().snapshot.connectionFault).toBe('otherDevice');
+  });
+
   it('becomes the saved device at once when the user accepts it', async () => {
     const app = await relaunchApp({otherState: {}});
 
