@@ -43,8 +43,7 @@ const TransitionKeys = () => {
               disabled={!isConnected}
               underlayColor={colors.primaryPressed}
               activeUnderlayOpacity={1}
-              defaultOpacity={isConnected ? 1 : OPACITY.disabled}
-              style={[styles.key, isLit && styles.litKey]}
+              style={[styles.key, isLit && styles.litKey, !isConnected && styles.disabledKey]}
               onPress={() => runCommand({type})}>
               <AppText variant="title" color="onPrimary">
                 {t(`switcher.keys.${type}`)}
@@ -73,6 +72,8 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.primary,
   },
   litKey: {backgroundColor: colors.program},
+  // Not `defaultOpacity`: without an `activeOpacity`, the native button ignores its return to 1.
+  disabledKey: {opacity: OPACITY.disabled},
 }));
 
 export default TransitionKeys;
