@@ -116,8 +116,9 @@ test('keeps the labels of a running Auto readable while the key is pressed', asy
   await openTab(page, tabs.switcher);
   const autoKey = page.getByRole('button', {name: switcher.keys.auto});
   await expect(autoKey).toBeEnabled();
+  // Longer than the test timeout, because the end of the transition also changes the screenshot.
   simulation.switchers.atem.configureDevice({
-    runningTransition: {styleIndex: 0, frameCount: 250, remainingFrameCount: 250},
+    runningTransition: {styleIndex: 0, frameCount: 5000, remainingFrameCount: 5000},
   });
   await expect(getShownText(page, switcher.transitionRunning)).toBeVisible();
   const takeScreenshot = () => autoKey.screenshot({animations: 'disabled'});
