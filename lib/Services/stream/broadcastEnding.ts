@@ -94,6 +94,7 @@ export function createBroadcastEndingService(
     );
     const statuses = listBroadcastStatuses(records.store.getState(), monitorState);
     await encoderStop;
+    const lookupErrorCodes: ErrorCode[] = [];
     for (const status of statuses) {
       if (status.isKeyHeld && status.broadcast) {
         await broadcasts.completeBroadcast(status.broadcast, signal);
@@ -102,15 +103,15 @@ export function createBroadcastEndingService(
         const adopted = await broadcasts
           .adoptLiveBroadcast(status.account.id, isEncoderKey, signal)
           .catch(error => {
-            throw new AppError(
-              'broadcastLookupFailed',
-              `lookup failed with code ${getErrorCode(error)}`,
-            );
+            lookupErrorCodes.push(getErrorCode(error));
           });
         if (adopted) {
-          await broadcasts.completeBroadcast(adopted, signal);
+          return broadcasts.completeBroadcast(adopted, signal);
         }
       }
+    }
+    if (lookupErrorCodes.length > 0) {
+      throw new AppError('broadcastLookupFailed', `lookups failed with codes ${lookupErrorCodes}`);
     }
   }
 

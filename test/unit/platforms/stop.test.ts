@@ -39,6 +39,21 @@ function addOtherEncodersBroadcast() {
   });
 }
 
+async function addUnreachableChannel() {
+  await app.services.records.updateRecords(({accounts, destinations}, addSecret) => ({
+    accounts: [{...accounts[0], id: 'other', tokenRef: addSecret('{}')}, ...accounts],
+    destinations: [
+      ...destinations,
+      createDestinationRow(addSecret, {
+        id: 'other-destination',
+        kind: 'platform',
+        accountId: 'other',
+        serverUrl: destinations[0].serverUrl,
+      }),
+    ],
+  }));
+}
+
 async function stopWithoutQuota() {
   await startShow();
   app.youtube.conditions.isQuotaExceeded = true;
@@ -195,6 +210,7 @@ it('ends the live broadcast whose key is stored only as a custom destination', a
     destinations: [createDestinationRow(addSecret, {serverUrl, streamKey})],
   }));
   await app.connectAccount('youtube');
+  await addUnreachableChannel();
   await jest.advanceTimersByTimeAsync(3000);
 
   await app.stopStream();
@@ -205,17 +221,7 @@ it('ends the live broadcast whose key is stored only as a custom destination', a
 
 it('ends the broadcast although another connected channel cannot be queried', async () => {
   await startShow();
-  await app.services.records.updateRecords(({accounts, destinations}, addSecret) => ({
-    accounts: [{...accounts[0], id: 'other', tokenRef: addSecret('{}')}, ...accounts],
-    destinations: [
-      ...destinations,
-      createDestinationRow(addSecret, {
-        kind: 'platform',
-        accountId: 'other',
-        serverUrl: destinations[0].serverUrl,
-      }),
-    ],
-  }));
+  await addUnreachableChannel();
 
   await app.stopStream();
 
