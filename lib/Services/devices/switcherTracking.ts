@@ -40,7 +40,9 @@ export function trackAddresses(
     const [uniqueId] = device.uniqueIds;
     if (isSameEndpoint(device, switcher)) {
       const isSameDevice =
-        switcher.uniqueId === null || device.uniqueIds.includes(switcher.uniqueId);
+        switcher.uniqueId === null
+          ? switcher.hardwareId === null || isConnected(pool, switcher.id)
+          : device.uniqueIds.includes(switcher.uniqueId);
       return isSameDevice && uniqueId !== switcher.uniqueId ? {...switcher, uniqueId} : switcher;
     }
     // A cached record can be outdated, so it never ends a working connection.

@@ -139,3 +139,17 @@ describe('an ATEM that reports no id', () => {
     expect(app.atem.getState().streamKey).toBe(STREAM_KEY);
   });
 });
+
+it('does not store the mDNS id of a refused device', async () => {
+  const app = await startShowApp();
+  const row = createSwitcherRow(app.atem, {id: 'absent', hardwareId: OTHER_ID});
+
+  await app.records.updateRecords(() => ({switchers: [row]}));
+  await app.switchers.selectSwitcher(row.id);
+  await advanceTime(1000);
+
+  expect(app.activeSwitcher.getState()).toMatchObject({
+    switcher: {uniqueId: null},
+    snapshot: {connectionFault: 'otherDevice'},
+  });
+});
