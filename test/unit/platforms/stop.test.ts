@@ -39,8 +39,8 @@ function addOtherEncodersBroadcast() {
   });
 }
 
-async function addUnreachableChannel() {
-  await app.services.records.updateRecords(({accounts, destinations}, addSecret) => ({
+async function addUnreachableChannel({services}) {
+  await services.records.updateRecords(({accounts, destinations}, addSecret) => ({
     accounts: [{...accounts[0], id: 'other', tokenRef: addSecret('{}')}, ...accounts],
     destinations: [
       ...destinations,
@@ -210,7 +210,6 @@ it('ends the live broadcast whose key is stored only as a custom destination', a
     destinations: [createDestinationRow(addSecret, {serverUrl, streamKey})],
   }));
   await app.connectAccount('youtube');
-  await addUnreachableChannel();
   await jest.advanceTimersByTimeAsync(3000);
 
   await app.stopStream();
@@ -221,7 +220,7 @@ it('ends the live broadcast whose key is stored only as a custom destination', a
 
 it('ends the broadcast although another connected channel cannot be queried', async () => {
   await startShow();
-  await addUnreachableChannel();
+  await addUnreachableChannel(app);
 
   await app.stopStream();
 
@@ -260,6 +259,7 @@ describe('a second phone', () => {
     'looks up an unknown broadcast at Stop (quota exceeded: %s)',
     async (isQuotaExceeded, status, errorCode) => {
       const secondApp = await startSecondApp();
+      await addUnreachableChannel(secondApp);
       secondApp.phone.store.setState({hasInternet: false});
       await startStudioShow();
       app.youtube.conditions.isQuotaExceeded = isQuotaExceeded;
