@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {test} from '../../dev/previewFixtures';
+import {setPhoneConditions, test} from '../../dev/previewFixtures';
 import {getButton, getShownText, openTab, pressButton} from '../support/screenActions';
 import {callAnnouncedPhone, holdUntilVisible} from '../support/tallyPage';
 
@@ -34,4 +34,22 @@ test('moves no key of the Switcher screen for an incoming call or a result', asy
   tallyCue.link.setState({isPlugged: true});
   await pressButton(page, 'Retry');
   await expect(getShownText(page, 'TallyCue light: Called')).toBeVisible();
+});
+
+test('replaces the Tally warning with an incoming call until it is dismissed', async ({
+  page,
+  openApp,
+  simulation,
+}) => {
+  await openApp({preferences: {isReceivingCalls: true, tallyInputId: 1}});
+  await setPhoneConditions(page, {allowsNotifications: false});
+  await openTab(page, 'Tally');
+  const warning = page.getByRole('button', {name: /^Notifications are off/});
+  await expect(warning).toBeVisible();
+
+  await callAnnouncedPhone(simulation);
+  await expect(warning).toHaveCount(0);
+
+  await page.getByRole('button', {name: 'Call from Director'}).click();
+  await expect(warning).toBeVisible();
 });

@@ -201,6 +201,17 @@ describe('a failing adapter', () => {
     expect(services.tallyWarnings.getState()).toEqual(['activityRefused']);
   });
 
+  it('replaces the first iOS colour when the process ends directly after showing it', async () => {
+    const app = await startTallyApp();
+    app.phone.store.subscribe(() => app.getNotification('tally') && terminateProcess(app));
+    await app.setConditions({isLocked: true});
+    expect(app.getNotification('tally').tallyState).toBe('preview');
+
+    await advanceTime(15000);
+
+    expect(app.getNotification('tally').tallyState).toBe('unknown');
+  });
+
   it('repeats a rejected iOS notification, but never lights the screen for a refresh', async () => {
     const {atem, adapters, getNotification} = await startLockedApp();
     const showNotification = jest
